@@ -1,0 +1,2 @@
+DROP VIEW connectors;
+DROP TABLE locations, hub_consents, hub_authorizations, entitlements, trials;

@@ -1,0 +1,1 @@
+DROP TABLE command_logs, scenes, device_events, device_states, devices;
