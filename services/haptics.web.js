@@ -1,0 +1,2 @@
+/** A no-op: the Vibration API is too coarse for touch feedback. */
+export function triggerHaptic() {}

@@ -1,0 +1,12 @@
+import { createPromptStore } from './createPromptStore';
+
+export const useConfirmationStore = createPromptStore();
+
+/**
+ * @param {{title: string, message?: string, confirmLabel: string, cancelLabel?: string,
+ *     isDestructive?: boolean}} options
+ * @returns {Promise<boolean>} Whether the user confirmed.
+ */
+export function confirmAction(options) {
+    return useConfirmationStore.getState().open(options);
+}

@@ -1,0 +1,30 @@
+import { configure } from '@testing-library/react-native';
+
+// Long enough for one query retry. Timers are fake, so it costs no real time.
+configure({ asyncUtilTimeout: 3000 });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-network', () => ({
+    getNetworkStateAsync: async () => ({ isConnected: true }),
+    addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-secure-store', () => {
+    const secrets = new Map();
+    return {
+        getItemAsync: async (key) => secrets.get(key) ?? null,
+        setItemAsync: async (key, value) => secrets.set(key, value),
+        deleteItemAsync: async (key) => secrets.delete(key),
+    };
+});
