@@ -1,6 +1,8 @@
+import { RANGES } from '../../constants/limits';
+
 /*
- * These functions run on the UI thread during a drag. `metrics` is `{columnCount, cellWidth,
- * cellHeight, gap}`, and points are in the grid's own coordinates.
+ * These functions run on the UI thread during a drag. `metrics` is `{columnCount, rowCount,
+ * cellWidth, cellHeight, gap}`, and points are in the grid's own coordinates.
  */
 
 const RESIZE_HANDLE_RADIUS_PX = 24;
@@ -35,16 +37,16 @@ export function findDragTarget(targets, selectedTileId, point) {
 }
 
 /** Returns the cells `{x, y, w, h}` that the target takes if it is released after moving by `offset`. */
-export function getDropArea({ mode, target }, offset, metrics, maxSpan) {
+export function getDropArea({ mode, target }, offset, metrics) {
     'worklet';
     const { x, y, w, h } = target;
     const columnDelta = Math.round(offset.x / (metrics.cellWidth + metrics.gap));
     const rowDelta = Math.round(offset.y / (metrics.cellHeight + metrics.gap));
     if (mode === 'resize') {
-        const maxWidth = Math.min(maxSpan, metrics.columnCount - x);
-        return { x, y, w: clampNumber(w + columnDelta, 1, maxWidth), h: clampNumber(h + rowDelta, 1, maxSpan) };
+        const maxWidth = Math.min(RANGES.tileSpan.max, metrics.columnCount - x);
+        return { x, y, w: clampNumber(w + columnDelta, 1, maxWidth), h: clampNumber(h + rowDelta, 1, RANGES.tileSpan.max) };
     }
-    return { x: clampNumber(x + columnDelta, 0, metrics.columnCount - w), y: Math.max(0, y + rowDelta), w, h };
+    return { x: clampNumber(x + columnDelta, 0, metrics.columnCount - w), y: clampNumber(y + rowDelta, 0, metrics.rowCount - h), w, h };
 }
 
 /**

@@ -2,17 +2,16 @@ import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
-
-import { MAX_TILE_SPAN, MAX_TILE_Y } from '../../constants/panelLimits';
+import { RANGES } from '../../constants/limits';
 import { findFreeCell, isAreaFree, isOverlapping, packTiles, sortByPosition } from '../gridPacking';
 
 /** How far, in cells, a displaced tile may jump to a free area other than the vacated one. */
 const MAX_DISPLACEMENT = 2;
 
 function clampArea(area, columnCount) {
-    const w = clamp(area.w, 1, Math.min(MAX_TILE_SPAN, columnCount));
-    const h = clamp(area.h, 1, MAX_TILE_SPAN);
-    return { x: clamp(area.x, 0, columnCount - w), y: clamp(area.y, 0, MAX_TILE_Y), w, h };
+    const w = clamp(area.w, 1, Math.min(RANGES.tileSpan.max, columnCount));
+    const h = clamp(area.h, 1, RANGES.tileSpan.max);
+    return { x: clamp(area.x, 0, columnCount - w), y: clamp(area.y, 0, RANGES.tileY.max), w, h };
 }
 
 function getDistance(a, b) {
@@ -62,7 +61,7 @@ export function placeTile(tiles, tileId, changes, columnCount) {
     }
 
     const resolvedTiles = pushTilesDown(otherTiles, placedTile);
-    if (resolvedTiles.some((tile) => tile.y > MAX_TILE_Y)) return tiles;
+    if (resolvedTiles.some((tile) => tile.y > RANGES.tileY.max)) return tiles;
     const tilesById = new Map(resolvedTiles.map((tile) => [tile.id, tile]));
     return tiles.map((tile) => tilesById.get(tile.id));
 }

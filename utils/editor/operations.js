@@ -6,7 +6,6 @@ import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
-
 import { positionNewTiles } from './gridEditing';
 
 /*
