@@ -1,0 +1,41 @@
+import { getRowCount, packTiles, sortByPosition } from './gridPacking';
+
+const MIN_CELL_SIZE = 60;
+const MIN_CELL_SCALE = 0.7;
+const MAX_CELL_SCALE = 1.5;
+
+/** Cells flex around `tileSizePx` to fill `availableWidth`. Below the smallest scale, columns are removed. */
+export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, availableWidth) {
+    const minCellWidth = Math.max(MIN_CELL_SIZE, tileSizePx * MIN_CELL_SCALE);
+    const maxColumnCount = Math.floor((availableWidth + gap) / (minCellWidth + gap));
+    const columnCount = Math.max(1, Math.min(columns, maxColumnCount));
+    const fillingWidth = (availableWidth + gap) / columnCount - gap;
+    const cellWidth = Math.min(fillingWidth, tileSizePx * MAX_CELL_SCALE);
+    return { columnCount, cellWidth, cellHeight: Math.round(Math.min(cellWidth, tileSizePx)), gap };
+}
+
+/** Edges are rounded, rather than widths, so that every gap is the same whole number of pixels. */
+export function getTileFrame({ x, y, w, h }, { cellWidth, cellHeight, gap }) {
+    const left = Math.round(x * (cellWidth + gap));
+    const top = Math.round(y * (cellHeight + gap));
+    return {
+        left,
+        top,
+        width: Math.round((x + w) * (cellWidth + gap)) - gap - left,
+        height: Math.round((y + h) * (cellHeight + gap)) - gap - top,
+    };
+}
+
+export function getGridSize(tiles, metrics) {
+    const { width, height } = getTileFrame({ x: 0, y: 0, w: metrics.columnCount, h: getRowCount(tiles) }, metrics);
+    return { width, height: Math.max(0, height) };
+}
+
+/**
+ * Returns the tiles to draw in reading order, reflowed if `columnCount` is below the panel's own.
+ * Spacers are omitted: they draw nothing, and in a reflowed grid they would be arbitrary gaps.
+ */
+export function arrangeTiles(tiles, panelColumnCount, columnCount) {
+    const orderedTiles = sortByPosition(tiles.filter((tile) => tile.kind !== 'spacer'));
+    return columnCount < panelColumnCount ? packTiles(orderedTiles, columnCount) : orderedTiles;
+}
