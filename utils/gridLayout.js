@@ -27,7 +27,10 @@ export function getTileFrame({ x, y, w, h }, { cellWidth, cellHeight, gap }) {
 }
 
 export function getGridSize(tiles, metrics) {
-    const { width, height } = getTileFrame({ x: 0, y: 0, w: metrics.columnCount, h: getRowCount(tiles) }, metrics);
+    const { width, height } = getTileFrame(
+        { x: 0, y: 0, w: metrics.columnCount, h: getRowCount(tiles) },
+        metrics,
+    );
     return { width, height: Math.max(0, height) };
 }
 

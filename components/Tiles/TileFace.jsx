@@ -1,0 +1,15 @@
+import { memo } from 'react';
+import { useTileDescription } from '../../hooks/useTileDescription';
+import { getTileBox } from '../../utils/tiles/tileLayout';
+import TileSurface from './TileSurface';
+
+/** Draws a tile from API objects, with no touch handling and no store. */
+function TileFace({ tile, device, scene, palette, width, height, fontScale = 1 }) {
+    const description = useTileDescription(tile, { device, scene });
+    if (tile.kind === 'spacer') return null;
+
+    const box = getTileBox(width, height, fontScale);
+    return <TileSurface tile={tile} description={description} palette={palette} box={box} />;
+}
+
+export default memo(TileFace);

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { getTileColors } from '../../utils/palette';
+import { hasDial } from '../../utils/tiles/tileLayout';
+import ClockContent from './ClockContent';
+import DialContent from './DialContent';
+import { getGradientStyle } from './getGradientStyle';
+import StateContent from './StateContent';
+import TileIcon from './TileIcon';
+
+/** Tile kinds that draw something other than an icon, a label and a state. */
+const CONTENT_BY_KIND = { clock: ClockContent };
+
+/** The frame that all tiles share. `box` comes from `getTileBox`. */
+export default function TileSurface({ tile, description, palette, box }) {
+    const colors = getTileColors(palette, description.tone, tile.colorOverride, description.accent);
+    const isDial = hasDial(description, box);
+    const Content = CONTENT_BY_KIND[tile.kind] ?? (isDial ? DialContent : StateContent);
+    const { width, height, padding, radius } = box;
+
+    return (
+        <View
+            style={[
+                styles.surface,
+                {
+                    width,
+                    height,
+                    padding,
+                    borderRadius: radius,
+                    backgroundColor: colors.fill,
+                    borderColor: colors.border,
+                },
+                colors.gradient && getGradientStyle(`linear-gradient(150deg, ${colors.gradient.join(', ')})`),
+            ]}
+        >
+            <Content tile={tile} description={description} box={box} colors={colors} />
+            {description.badgeIconId && !isDial && (
+                <View style={[styles.badge, { top: padding * 0.8, right: padding * 0.8 }]}>
+                    <TileIcon
+                        iconId={description.badgeIconId}
+                        size={box.badgeSize}
+                        color={colors.stateText}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    surface: { borderWidth: 1 },
+    badge: { position: 'absolute' },
+});

@@ -1,0 +1,3 @@
+export function getGradientStyle(gradient) {
+    return { backgroundImage: gradient };
+}

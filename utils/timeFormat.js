@@ -1,0 +1,15 @@
+import { formatAge } from './text';
+
+/** Returns `{digits, period}`, such as "7:42" and "PM". `period` is empty on a 24-hour clock. */
+export function formatClockTime(date, uses24HourClock) {
+    const hours = date.getHours();
+    const minutes = String(date.getMinutes()).padStart(2, '0');
+    return uses24HourClock
+        ? { digits: `${String(hours).padStart(2, '0')}:${minutes}`, period: '' }
+        : { digits: `${hours % 12 || 12}:${minutes}`, period: hours < 12 ? 'AM' : 'PM' };
+}
+
+/** Formats the time from `timestamp` to `nowMs`, such as "12 min". Undefined within the first minute. */
+export function formatDuration(timestamp, nowMs) {
+    return formatAge(timestamp, nowMs).match(/^(.+) ago$/)?.[1];
+}
