@@ -2,7 +2,7 @@ import { THEME_ACCENT } from '../palette';
 import { getAttributeName } from './attributes';
 import { getPanelIcon, getSceneIcon } from './defaultIcons';
 import { DESCRIPTORS } from './descriptors';
-import { createCommand, getComponentValues, getTileState } from './deviceStates';
+import { createCommand, getAttributeState, getComponentValues } from './deviceStates';
 
 /**
  * @typedef {object} TileDescription
@@ -51,14 +51,14 @@ export function describeDeviceState(tile, device) {
     return describeState({
         tile,
         device,
-        state: getTileState(device, tile),
-        values: getComponentValues(device, tile),
+        state: getAttributeState(device, tile),
+        values: getComponentValues(device, tile.component),
     });
 }
 
 function describeDeviceTile(tile, { device = MISSING_DEVICE }) {
     const label = getDefaultLabel(tile, device);
-    const { tapCommandName, ...description } = describeDeviceState(tile, device);
+    const { tapCommandName, tapArguments = [], ...description } = describeDeviceState(tile, device);
     const unavailability = UNAVAILABLE_HEALTH[device.health];
     if (unavailability) {
         return {
@@ -73,8 +73,8 @@ function describeDeviceTile(tile, { device = MISSING_DEVICE }) {
     return {
         ...description,
         label,
-        since: hasDuration ? getTileState(device, tile).updatedAt : undefined,
-        tapCommand: createCommand(tile, tapCommandName),
+        since: hasDuration ? getAttributeState(device, tile).updatedAt : undefined,
+        tapCommand: createCommand(tile, tapCommandName, ...tapArguments),
     };
 }
 

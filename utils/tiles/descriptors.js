@@ -4,14 +4,16 @@ import { describeAttribute } from './attributes';
 import { describeClimate } from './climate';
 import { getDeviceIcon, getLightIcon, getOpeningIcon, isLightingDevice } from './defaultIcons';
 import { findCommandSpec } from './deviceStates';
-import { formatReading } from './valueFormat';
+import { isTransitionalValue } from './pendingStates';
+import { formatIdentifier, formatReading } from './valueFormat';
 
 const LOW_BATTERY_PERCENT = 20;
 const MIN_COLOR_SATURATION = 20;
 const FAN_SPEED_NAMES = ['Off', 'Low', 'Medium', 'High', 'Max'];
 
-export function getFanSpeedName(speed) {
-    return FAN_SPEED_NAMES[speed] ?? `Speed ${speed}`;
+/** A fan has either a few named speeds or a percentage. */
+export function formatFanSpeed(speed, maxSpeed) {
+    return maxSpeed < FAN_SPEED_NAMES.length ? FAN_SPEED_NAMES[Math.min(speed, maxSpeed)] : `${speed}%`;
 }
 
 export function getLightColor({ hue, saturation }) {
@@ -24,7 +26,12 @@ function describePercentage(percent) {
 }
 
 function describePower(value) {
-    return { ...describeAttribute({ attribute: 'switch', value }), isOn: value === 'on' };
+    const isOn = value === 'on';
+    return {
+        ...describeAttribute({ attribute: 'switch', value }),
+        isOn,
+        tapCommandName: isOn ? 'off' : 'on',
+    };
 }
 
 function describeSwitch({ device, state }) {
@@ -35,7 +42,6 @@ function describeSwitch({ device, state }) {
         isLight,
         iconId: getDeviceIcon(device, 'power'),
         accent: isLight && power.isOn ? STATUS_COLORS.lightOn : undefined,
-        tapCommandName: power.isOn ? 'off' : 'on',
     };
 }
 
@@ -46,7 +52,6 @@ function describeLight({ device, values }) {
         ...(power.isOn && { ...describePercentage(values.level), accent: getLightColor(values) }),
         isLight: true,
         iconId: getLightIcon(device),
-        tapCommandName: power.isOn ? 'off' : 'on',
     };
 }
 
@@ -59,31 +64,43 @@ function describeCamera(context) {
     };
 }
 
-function describeFan({ tile, device, values: { switch: switchValue, fanSpeed } }) {
+function describeFan({ tile, device, values: { switch: switchValue, fanSpeed, fanMode } }) {
     const speedPower = fanSpeed > 0 ? 'on' : 'off';
     const power = describePower(switchValue ?? (Number.isFinite(fanSpeed) ? speedPower : null));
     const maxSpeed = findCommandSpec(tile, 'setFanSpeed')?.maximum;
     const hasSpeed = power.isOn && fanSpeed > 0 && maxSpeed > 0;
     return {
         ...power,
-        ...(hasSpeed && { detail: getFanSpeedName(fanSpeed), level: fanSpeed / maxSpeed }),
+        ...(power.isOn && fanMode && { detail: formatIdentifier(fanMode) }),
+        ...(hasSpeed && { detail: formatFanSpeed(fanSpeed, maxSpeed), level: fanSpeed / maxSpeed }),
         iconId: getDeviceIcon(device, 'fan'),
-        tapCommandName: power.isOn ? 'off' : 'on',
+        ...(!findCommandSpec(tile, 'on') && {
+            tapCommandName: 'setFanSpeed',
+            tapArguments: [power.isOn ? 0 : Math.ceil(maxSpeed / 3)],
+        }),
     };
 }
 
-// An uncertain lock, door or valve is only ever secured by a tap, never opened.
+/** A tap releases only what is known to be secured, and never reverses a movement in progress. */
+function describeBarrier(state, securedValue, [releaseCommandName, secureCommandName]) {
+    const commandName = state.value === securedValue ? releaseCommandName : secureCommandName;
+    return {
+        ...describeAttribute(state),
+        tapCommandName: isTransitionalValue(state.value) ? undefined : commandName,
+    };
+}
+
 function describeLock({ state }) {
-    return { ...describeAttribute(state), tapCommandName: state.value === 'locked' ? 'unlock' : 'lock' };
+    return describeBarrier(state, 'locked', ['unlock', 'lock']);
 }
 
 function describeValve({ state }) {
-    return { ...describeAttribute(state), tapCommandName: state.value === 'closed' ? 'open' : 'close' };
+    return describeBarrier(state, 'closed', ['open', 'close']);
 }
 
 function describeDoor({ device, state }) {
     const isOpen = ['open', 'opening', 'closing'].includes(state.value);
-    return { ...describeValve({ state }), iconId: getOpeningIcon(device, isOpen) };
+    return { ...describeBarrier(state, 'closed', ['open', 'close']), iconId: getOpeningIcon(device, isOpen) };
 }
 
 function describeShade({ values }) {
@@ -100,15 +117,23 @@ function describeShade({ values }) {
     };
 }
 
-function describeSpeaker({ device, values: { playbackStatus, volume, mute } }) {
-    const isPlaying = playbackStatus === 'playing';
+function describePlayback(tile, { switch: switchValue, playbackStatus, volume }) {
+    const hasPlayback = ['playing', 'paused'].includes(playbackStatus) && findCommandSpec(tile, 'play');
+    if (switchValue === 'off' || (switchValue === 'on' && !hasPlayback)) return describePower(switchValue);
     return {
         ...describeAttribute({ attribute: 'playbackStatus', value: playbackStatus }),
         ...(!playbackStatus && Number.isFinite(volume) && { text: `Volume ${volume}%` }),
-        ...(isPlaying && describePercentage(volume)),
-        ...(mute === 'muted' && { detail: 'Muted' }),
+        tapCommandName: playbackStatus === 'playing' ? 'pause' : 'play',
+    };
+}
+
+function describeSpeaker({ tile, device, values }) {
+    const playback = describePlayback(tile, values);
+    return {
+        ...playback,
+        ...(playback.tone === 'on' && describePercentage(values.volume)),
+        ...(playback.tone === 'on' && values.mute === 'muted' && { detail: 'Muted' }),
         iconId: getDeviceIcon(device, 'speaker'),
-        tapCommandName: isPlaying ? 'pause' : 'play',
     };
 }
 

@@ -1,21 +1,29 @@
+/** The server keeps attribute names unique within a component, so the capability is not compared. */
 export function isSameAttribute(a, b) {
-    return a.component === b.component && a.capability === b.capability && a.attribute === b.attribute;
+    return a.component === b.component && a.attribute === b.attribute;
 }
 
-/** Returns the AttributeState that `tile` shows. Its `value` is null if the device has not reported it. */
-export function getTileState(device, tile) {
-    const state = device.lastStatus.find((candidate) => isSameAttribute(candidate, tile));
-    return state ?? { attribute: tile.attribute, value: null };
+/** Returns an AttributeState of `device`. Its `value` is null if the device has not reported it. */
+export function getAttributeState(device, { component, attribute }) {
+    const unknownState = { component, attribute, value: null };
+    return device?.lastStatus.find((state) => isSameAttribute(state, unknownState)) ?? unknownState;
 }
 
-/** Returns the values of `tile.component` by attribute name. On a name conflict, `tile.capability` wins. */
-export function getComponentValues(device, { component, capability }) {
-    const values = {};
-    for (const state of device.lastStatus) {
-        const isPreferred = state.capability === capability || !(state.attribute in values);
-        if (state.component === component && isPreferred) values[state.attribute] = state.value;
+export function getComponentValues(device, component) {
+    const states = device.lastStatus.filter((state) => state.component === component);
+    return Object.fromEntries(states.map(({ attribute, value }) => [attribute, value]));
+}
+
+/** Returns `device` with `states` merged in. A field that a state omits, such as `unit`, keeps its value. */
+export function mergeStates(device, states) {
+    if (!device || !states?.length) return device;
+    const lastStatus = [...device.lastStatus];
+    for (const state of states) {
+        const index = lastStatus.findIndex((candidate) => isSameAttribute(candidate, state));
+        if (index === -1) lastStatus.push(state);
+        else lastStatus[index] = { ...lastStatus[index], ...state };
     }
-    return values;
+    return { ...device, lastStatus };
 }
 
 /** Returns the tile's CommandSpec for `command`, or undefined if its device lacks the command. */

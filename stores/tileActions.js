@@ -1,0 +1,73 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { executeScene, sendDeviceCommand } from '../services/api/commands';
+import { triggerHaptic } from '../services/haptics';
+import { isPanelReadOnly } from '../utils/panelState';
+import { getCommandLabel, needsConfirmation } from '../utils/tiles/commandRules';
+import { confirmAction } from './confirmation';
+import { sendCommand, sendDebouncedCommand, showCommandError } from './deviceCommands';
+import { usePanelStore } from './panelStore';
+import { hasPinGrant, requestPin } from './pinStore';
+import { showToast } from './toast';
+
+function isViewer() {
+    return usePanelStore.getState().role === 'viewer';
+}
+
+function showViewOnlyToast() {
+    showToast({ icon: Eye, title: 'View only', message: "You can watch this panel, but can't control it." });
+}
+
+/** Asks for the tile's PIN if it has no current grant, or else for a confirmation if `isSensitive`. */
+export async function authorizeTile(tile, { label, actionLabel, isSensitive = false }) {
+    if (tile.pinLength && isViewer()) {
+        showViewOnlyToast();
+        return false;
+    }
+    if (tile.pinLength && !hasPinGrant(tile.id))
+        return requestPin({ tileId: tile.id, title: label, actionLabel });
+    return !isSensitive || confirmAction({ title: `${actionLabel} ${label}?`, confirmLabel: actionLabel });
+}
+
+/** The connection is checked last, because it can drop while a prompt is open. */
+async function authorizeCommand(tile, options) {
+    if (!(await authorizeTile(tile, options))) return false;
+    if (isPanelReadOnly(usePanelStore.getState())) {
+        showToast({ tone: 'error', title: 'Command failed', message: "This panel isn't connected." });
+        return false;
+    }
+    triggerHaptic(options.isSensitive ? 'medium' : 'light');
+    return true;
+}
+
+export async function runTileCommand(tile, label, command, { isDebounced = false } = {}) {
+    if (isViewer()) {
+        showViewOnlyToast();
+        // The server refuses the request, and logs the attempt for the owner.
+        await Promise.allSettled([sendDeviceCommand(tile.deviceId, { tileId: tile.id, ...command })]);
+        return;
+    }
+    const options = {
+        label,
+        actionLabel: getCommandLabel(command),
+        isSensitive: needsConfirmation(tile, command),
+    };
+    if (!(await authorizeCommand(tile, options))) return;
+    if (isDebounced) sendDebouncedCommand(tile, command);
+    else await sendCommand(tile, command);
+}
+
+export async function runSceneTile(tile, label) {
+    const sendRequest = () => executeScene(tile.sceneId, { tileId: tile.id });
+    if (isViewer()) {
+        showViewOnlyToast();
+        await Promise.allSettled([sendRequest()]);
+        return;
+    }
+    if (!(await authorizeCommand(tile, { label, actionLabel: 'Run' }))) return;
+    try {
+        await sendRequest();
+        showToast({ tone: 'success', title: label, message: 'Scene started' });
+    } catch (error) {
+        showCommandError(tile, error);
+    }
+}
