@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ROOT_DIRECTORY } from './settings';
+
+const POLL_INTERVAL_MS = 100;
+const SHUTDOWN_TIMEOUT_MS = 5000;
+
+const children = new Set();
+let isExiting = false;
+
+function spawnChild(command, args, { env, ...options } = {}) {
+    const child = spawn(command, args, {
+        cwd: ROOT_DIRECTORY,
+        stdio: ['ignore', 'inherit', 'inherit'],
+        env: { ...process.env, ...env },
+        ...options,
+    });
+    children.add(child);
+    return once(child, 'exit').finally(() => children.delete(child));
+}
+
+async function exitProcess(exitCode) {
+    if (isExiting) return;
+    isExiting = true;
+    const exits = Array.from(children, (child) => child.kill() && once(child, 'exit'));
+    await Promise.race([Promise.all(exits), sleep(SHUTDOWN_TIMEOUT_MS)]);
+    process.exit(exitCode);
+}
+
+function exitWithError(error) {
+    if (!isExiting) console.error(error.message);
+    return exitProcess(1);
+}
+
+/** Runs a script's `main`. A signal, a failure or the exit of a service stops every child process. */
+export function runScript(main) {
+    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => exitProcess(0)));
+    process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
+    main().catch(exitWithError);
+}
+
+export async function runCommand(command, args, options) {
+    const [exitCode] = await spawnChild(command, args, options);
+    if (exitCode !== 0) throw new Error(`${command} ${args.join(' ')} exited with code ${exitCode}`);
+}
+
+export function startService(command, args, options) {
+    spawnChild(command, args, options).then(([exitCode]) => exitProcess(exitCode ?? 1), exitWithError);
+}
+
+export async function waitUntil(description, timeoutMs, isSatisfied) {
+    const deadlineMs = Date.now() + timeoutMs;
+    while (!(await isSatisfied())) {
+        if (Date.now() > deadlineMs)
+            throw new Error(`timed out after ${timeoutMs} ms waiting for ${description}`);
+        await sleep(POLL_INTERVAL_MS);
+    }
+}
+
+export function waitForUrl(url, timeoutMs) {
+    return waitUntil(url, timeoutMs, async () => (await fetch(url).catch(() => undefined))?.ok);
+}

@@ -1,0 +1,33 @@
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import throttle from 'lodash/throttle';
+import { buildLocation, DEMO_LOCATION } from '../demo/location';
+import { createSigningKey } from '../smartthings/signature';
+
+const SAVE_INTERVAL_MS = 2000;
+
+function createInitialState(now) {
+    return {
+        clockOffsetSec: 0,
+        signingKey: createSigningKey(now),
+        installs: [],
+        locations: [buildLocation(DEMO_LOCATION, now)],
+    };
+}
+
+/** Loads the fakes' mutable `state`. It is written back after `scheduleSave()` and when the process exits. */
+export function openState(stateDirectory) {
+    const filePath = path.join(stateDirectory, 'state.json');
+    const state = existsSync(filePath)
+        ? JSON.parse(readFileSync(filePath, 'utf8'))
+        : createInitialState(new Date());
+
+    function saveState() {
+        mkdirSync(stateDirectory, { recursive: true });
+        writeFileSync(`${filePath}.tmp`, JSON.stringify(state));
+        renameSync(`${filePath}.tmp`, filePath);
+    }
+
+    process.on('exit', saveState);
+    return { state, scheduleSave: throttle(saveState, SAVE_INTERVAL_MS, { leading: false }) };
+}
