@@ -5,7 +5,7 @@ import { fetchRedirectUrl } from './http';
 /** Submits the consent form as a browser does. Without `hubLocationId`, the hub creates a location `name`. */
 export async function createHubGrant(urls, api, { hubLocationId = NEW_LOCATION_ID, name = '', locationId }) {
     const { consentUrl } = await api.post('/hub/consents', {
-        returnUrl: `${urls.app}/locations`,
+        returnUrl: `${urls.app}/locations/link`,
         locationId,
     });
     const callbackUrl = await fetchRedirectUrl(consentUrl, {

@@ -37,8 +37,11 @@ export function createControlRouter({ hub, simulator, mailbox, clock, camera }) 
     router.get('/hub-mode', ({ query }, response) => {
         response.json({ mode: hub.getMode(query.locationId), modes: HUB_MODES });
     });
+    router.get('/locations', (request, response) => {
+        response.json({ items: hub.locations.map(({ locationId, name }) => ({ locationId, name })) });
+    });
+    router.get('/locations/:id', ({ params }, response) => response.json(hub.getLocation(params.id)));
 
-    addListRoute('/locations', hub.locations);
     addListRoute('/commands', hub.receivedCommands);
     addListRoute('/scene-executions', hub.executedScenes);
 
