@@ -7,7 +7,7 @@ info:
     invalid. A resource that the caller cannot see is 404. A create call accepts a client-generated
     `id`; repeating the call with that `id` returns the existing resource. In a PATCH, an absent field
     is unchanged and `null` clears it. Every response carries the server clock as `X-Server-Time`
-    (RFC 3339).
+    (RFC 3339). A paired kiosk's session can call only the operations marked `x-allow-paired`.
 servers:
   - url: /api/v1
 security:
@@ -48,6 +48,7 @@ paths:
   /auth/sessions/current:
     delete:
       operationId: deleteCurrentSession
+      x-allow-paired: true
       summary: Sign out.
       responses:
         '204': { description: The session is revoked. }
@@ -63,6 +64,7 @@ paths:
   /auth/verification-codes:
     post:
       operationId: sendVerificationCode
+      x-allow-paired: true
       summary: Email a six-digit code to the caller's own address, for PIN recovery.
       responses:
         '202': { $ref: '#/components/responses/CodeDeliveryResponse' }
@@ -70,6 +72,7 @@ paths:
   /auth/verifications:
     post:
       operationId: verifySession
+      x-allow-paired: true
       summary: Redeem a verification code. The session then counts as newly signed in for 10 minutes.
       requestBody:
         required: true
@@ -80,6 +83,7 @@ paths:
   /me:
     get:
       operationId: getCurrentUser
+      x-allow-paired: true
       summary: Get the caller.
       responses:
         '200': { $ref: '#/components/responses/UserResponse' }
@@ -259,6 +263,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: sendDeviceCommand
+      x-allow-paired: true
       summary: Send a command through a tile. It is logged, and never retried or queued.
       requestBody:
         required: true
@@ -270,6 +275,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: executeScene
+      x-allow-paired: true
       summary: Run a scene through a tile, under the rules of a device command.
       requestBody:
         required: true
@@ -293,6 +299,7 @@ paths:
   /panels:
     get:
       operationId: listPanels
+      x-allow-paired: true
       summary: List every panel that the caller can open, shared ones included.
       responses:
         '200':
@@ -322,6 +329,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: getPanel
+      x-allow-paired: true
       summary: Get a panel's settings.
       responses:
         '200': { $ref: '#/components/responses/PanelResponse' }
@@ -368,6 +376,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: getPanelSnapshot
+      x-allow-paired: true
       summary: Get everything needed to draw a panel. This is also the polling call.
       responses:
         '200':
@@ -378,6 +387,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: streamPanel
+      x-allow-paired: true
       summary: Follow a panel over server-sent events.
       description: |
         | Event | Data | Sent |
@@ -396,6 +406,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: getPanelHistory
+      x-allow-paired: true
       summary: Get the history of the attributes that the panel's tiles show.
       description: A shared user receives only events from after their access began.
       parameters:
@@ -409,6 +420,7 @@ paths:
   /tiles:
     get:
       operationId: listTiles
+      x-allow-paired: true
       summary: List a panel's tiles.
       parameters: [{ $ref: '#/components/parameters/PanelId' }]
       responses:
@@ -458,6 +470,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: createPinGrant
+      x-allow-paired: true
       summary: Check a tile's PIN and allow this session's commands through it for 30 s.
       requestBody:
         required: true
@@ -621,6 +634,7 @@ paths:
   /kiosks/current:
     put:
       operationId: reportKioskStatus
+      x-allow-paired: true
       summary: Register this session as a kiosk, or report its status.
       requestBody:
         required: true
@@ -631,6 +645,7 @@ paths:
   /kiosks/current/script-token:
     post:
       operationId: createScriptToken
+      x-allow-paired: true
       summary: Issue this kiosk's scripting token, replacing the previous one.
       responses:
         '201':
@@ -969,8 +984,12 @@ components:
         hubGrantId: { type: string, format: uuid }
 
     AttributeValue:
-      description: Any JSON value. `null` means unknown.
-      nullable: true
+      description: The value that the hub reported. `null` means unknown.
+      anyOf:
+        - { type: string, nullable: true }
+        - { type: number }
+        - { type: array, items: {} }
+        - { type: object, additionalProperties: true }
       x-go-type: json.RawMessage
     AttributeState:
       type: object

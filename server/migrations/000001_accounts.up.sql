@@ -23,7 +23,7 @@ CREATE TABLE email_codes (
     email text NOT NULL,
     purpose text NOT NULL CHECK (purpose IN ('signIn', 'verification')),
     code_hmac bytea NOT NULL,
-    failed_attempt_count integer NOT NULL DEFAULT 0,
+    attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz NOT NULL,
     PRIMARY KEY (email, purpose)
 );

@@ -1,1 +1,2 @@
+DROP VIEW panel_grants;
 DROP TABLE session_panels;

@@ -5,3 +5,20 @@ CREATE TABLE session_panels (
     PRIMARY KEY (session_id, panel_id)
 );
 CREATE INDEX session_panels_panel_id_idx ON session_panels (panel_id);
+
+-- The role of each session on each panel. A row is in force until ends_at.
+CREATE VIEW panel_grants AS
+SELECT sessions.id AS session_id, user_grants.panel_id, user_grants.accepted_at,
+    (CASE WHEN user_grants.role = 'viewer' THEN 'viewer'
+        ELSE coalesce(sessions.paired_role, user_grants.role) END)::text AS role,
+    least(user_grants.ends_at, sessions.expires_at)::timestamptz AS ends_at
+FROM sessions
+JOIN (
+    SELECT user_id, panel_id, role, accepted_at, ends_at FROM shares WHERE state = 'active'
+    UNION ALL
+    SELECT owner_id, id, 'owner', NULL, NULL FROM panels
+) AS user_grants ON user_grants.user_id = sessions.user_id
+WHERE sessions.paired_role IS NULL OR EXISTS (
+    SELECT FROM session_panels
+    WHERE session_panels.session_id = sessions.id AND session_panels.panel_id = user_grants.panel_id
+);

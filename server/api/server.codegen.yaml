@@ -1,0 +1,9 @@
+package: httpapi
+output: internal/httpapi/server.gen.go
+generate:
+  gin-server: true
+additional-imports:
+  - package: tilelight/server/api
+    alias: .
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms

@@ -1,0 +1,2 @@
+// Package apitest tests the server through its HTTP API, on real PostgreSQL.
+package apitest

@@ -1,0 +1,57 @@
+package app
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+
+	"tilelight/server/internal/config"
+	"tilelight/server/internal/database"
+	"tilelight/server/internal/mail"
+)
+
+// Dependencies holds everything outside the process that an instance uses.
+type Dependencies struct {
+	Config config.Config
+	Clock  clockwork.Clock
+	DB     *database.DB
+	Redis  *redis.Client
+	Mailer mail.Sender
+}
+
+// OpenDependencies connects to the real services that settings name. The caller closes the result.
+func OpenDependencies(ctx context.Context, settings config.Config, clock clockwork.Clock) (Dependencies, error) {
+	redisClient, err := NewRedisClient(settings.RedisURL)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	db, err := database.Connect(ctx, settings.DatabaseURL)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	return Dependencies{
+		Config: settings,
+		Clock:  clock,
+		DB:     db,
+		Redis:  redisClient,
+		Mailer: mail.SMTPSender{Config: settings.Mail},
+	}, nil
+}
+
+// NewRedisClient returns a client for redisURL that honors context deadlines. It connects on first use.
+func NewRedisClient(redisURL string) (*redis.Client, error) {
+	options, err := redis.ParseURL(redisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	options.ContextTimeoutEnabled = true
+	return redis.NewClient(options), nil
+}
+
+// Close releases the PostgreSQL and Redis connections.
+func (d Dependencies) Close() error {
+	d.DB.Pool.Close()
+	return d.Redis.Close()
+}

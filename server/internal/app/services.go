@@ -1,0 +1,29 @@
+package app
+
+import (
+	"tilelight/server/internal/account"
+	"tilelight/server/internal/httpapi"
+	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/ratelimit"
+	"tilelight/server/internal/secret"
+	"tilelight/server/internal/stream"
+)
+
+// newServices constructs every service and registers its jobs with runner.
+func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Services {
+	settings, db, clock := dependencies.Config, dependencies.DB, dependencies.Clock
+	keyring := secret.NewKeyring(settings.SecretKey)
+	limiter := &ratelimit.Limiter{DB: db, Clock: clock}
+	publisher := &stream.Publisher{Redis: dependencies.Redis}
+
+	accounts := &account.Service{
+		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher,
+		Mailer: dependencies.Mailer, MailLimitPerClient: settings.MailLimitPerClient,
+	}
+
+	accounts.RegisterJobs(runner)
+
+	return httpapi.Services{
+		Accounts: accounts,
+	}
+}

@@ -1,0 +1,62 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+	"slices"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+	"github.com/go-json-experiment/json"
+
+	"tilelight/server/api"
+	"tilelight/server/internal/account"
+	"tilelight/server/internal/apperror"
+)
+
+// Services holds the rules that the handlers call.
+type Services struct {
+	Accounts *account.Service
+}
+
+// handlers implements ServerInterface.
+type handlers struct {
+	Services
+	ServerInterface
+}
+
+// bindJSON decodes the validated body into request. On failure it aborts the request and returns false.
+//
+// encoding/json matches field names without case, so an unvalidated "NAME" would overwrite the
+// validated "name". This decoder matches them exactly.
+func bindJSON(c *gin.Context, request any) bool {
+	err := json.UnmarshalRead(c.Request.Body, request)
+	if err == nil {
+		return true
+	}
+	if fieldErr, ok := errors.AsType[*json.SemanticError](err); ok {
+		field := strings.Join(slices.Collect(fieldErr.JSONPointer.Tokens()), ".")
+		abortWithError(c, apperror.InvalidField(field, "value has the wrong type or format"))
+	} else {
+		abortWithError(c, apperror.New(api.ErrorCodeInvalidRequest, "body is not valid JSON: %s", err))
+	}
+	return false
+}
+
+// respond writes body with status, or reports err.
+func respond(c *gin.Context, status int, body any, err error) {
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.JSON(status, body)
+}
+
+// respondNoContent writes 204, or reports err.
+func respondNoContent(c *gin.Context, err error) {
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Status(http.StatusNoContent)
+}

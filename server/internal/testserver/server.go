@@ -1,0 +1,101 @@
+// Package testserver runs the whole server for API tests: real PostgreSQL, with a fake clock, hub and mailer.
+package testserver
+
+import (
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"testing"
+	"time"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/jonboulle/clockwork"
+	"github.com/stretchr/testify/require"
+
+	"tilelight/server/internal/app"
+	"tilelight/server/internal/config"
+	"tilelight/server/internal/database"
+)
+
+// AppURL is the configured origin of both the API and the web app.
+const AppURL = "https://tilelight.test"
+
+// StartTime is the fake clock's initial time.
+var StartTime = time.Date(2027, time.January, 8, 12, 0, 0, 0, time.UTC)
+
+// Server is one running instance.
+type Server struct {
+	URL     string
+	App     *app.App
+	DB      *database.DB
+	Clock   *clockwork.FakeClock
+	Redis   *miniredis.Miniredis
+	Mailbox *Mailbox
+
+	t            testing.TB
+	dependencies app.Dependencies
+	transport    http.RoundTripper
+}
+
+// Option changes an instance's dependencies before it connects and is wired.
+type Option func(dependencies *app.Dependencies)
+
+func init() {
+	slog.SetLogLoggerLevel(slog.LevelError)
+	// pgx returns times in the local zone, and testify compares zones as well as instants.
+	time.Local = time.UTC
+}
+
+// New starts an instance with its own database and Redis. It stops when the test ends.
+func New(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	server := &Server{
+		t:       t,
+		Clock:   clockwork.NewFakeClockAt(StartTime),
+		Redis:   miniredis.RunT(t),
+		Mailbox: &Mailbox{},
+	}
+	server.dependencies = app.Dependencies{
+		Config: config.Config{
+			PublicURL:          AppURL,
+			AppURL:             AppURL,
+			DatabaseURL:        CreateDatabase(t),
+			RedisURL:           "redis://" + server.Redis.Addr(),
+			SecretKey:          "0123456789abcdef0123456789abcdef",
+			MailLimitPerClient: 1000,
+		},
+		Clock:  server.Clock,
+		Mailer: server.Mailbox,
+	}
+	for _, option := range options {
+		option(&server.dependencies)
+	}
+	server.startInstance()
+	return server
+}
+
+// AddInstance starts another instance on the same database, Redis and fakes, with its own connections.
+func (s *Server) AddInstance() *Server {
+	s.t.Helper()
+	instance := *s
+	instance.startInstance()
+	return &instance
+}
+
+func (s *Server) startInstance() {
+	s.t.Helper()
+	var err error
+	s.DB, err = database.Connect(s.t.Context(), s.dependencies.Config.DatabaseURL)
+	require.NoError(s.t, err)
+	s.dependencies.DB = s.DB
+	s.dependencies.Redis, err = app.NewRedisClient(s.dependencies.Config.RedisURL)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { s.dependencies.Close() })
+
+	s.App, err = app.New(s.dependencies)
+	require.NoError(s.t, err)
+	httpServer := httptest.NewServer(s.App.Handler)
+	s.t.Cleanup(httpServer.Close)
+	s.URL = httpServer.URL
+	s.transport = httpServer.Client().Transport
+}
