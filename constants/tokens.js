@@ -16,6 +16,7 @@ export const COLORS = {
     errorSoft: 'rgba(255, 92, 108, 0.12)',
     accent: '#8947CA',
     accentSoft: 'rgba(137, 71, 202, 0.25)',
+    accentFaint: 'rgba(137, 71, 202, 0.16)',
     glow: '#7B3FD0',
     selection: '#44C8CA',
     white: '#FFFFFF',
@@ -68,6 +69,8 @@ export const MAX_WIDTHS_PX = { dialog: 360, form: 420, sheet: 480, page: 680 };
 export const DURATIONS_MS = { short: 150, medium: 220, long: 300 };
 
 export const TOUCH_TARGET_PX = 44;
+
+export const TAB_BAR_CLEARANCE_PX = 108;
 
 /** The palette of a panel whose snapshot has not loaded. Equal to the server's default theme. */
 export const DEFAULT_THEME = {

@@ -19,3 +19,7 @@ export class NetworkError extends Error {
 export function isTransientError(error) {
     return error instanceof NetworkError || error.status >= 500;
 }
+
+export function isUnreachableError(error) {
+    return error instanceof NetworkError || error.code === 'unavailable';
+}

@@ -65,3 +65,9 @@ export async function listDevices(id) {
     const { data } = await client.GET('/locations/{id}/devices', { params: { path: { id } } });
     return data.items;
 }
+
+/** @returns {Promise<Schemas['Scene'][]>} */
+export async function listScenes(id) {
+    const { data } = await client.GET('/locations/{id}/scenes', { params: { path: { id } } });
+    return data.items;
+}

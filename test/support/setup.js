@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+process.env.EXPO_PUBLIC_API_URL = 'http://api.example.test';
+
 // Long enough for one query retry. Timers are fake, so it costs no real time.
 configure({ asyncUtilTimeout: 3000 });
 

@@ -1,0 +1,18 @@
+import { COLORS } from '../constants/tokens';
+import AppText from './AppText';
+
+/** An inline error that screen readers announce. Renders nothing without `children`. */
+export default function ErrorText({ isCentered = false, children }) {
+    if (!children) return null;
+    return (
+        <AppText
+            role="alert"
+            aria-live="assertive"
+            variant="caption"
+            color={COLORS.error}
+            style={isCentered && { textAlign: 'center' }}
+        >
+            {children}
+        </AppText>
+    );
+}

@@ -1,0 +1,35 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS } from '../../constants/tokens';
+import Logo from '../Logo';
+import TabButton from './TabButton';
+import { TABS } from './tabs';
+
+export default function Sidebar() {
+    const insets = useSafeAreaInsets();
+    return (
+        <View
+            role="navigation"
+            style={[styles.sidebar, { paddingTop: insets.top, paddingLeft: insets.left }]}
+        >
+            <ScrollView
+                alwaysBounceVertical={false}
+                showsVerticalScrollIndicator={false}
+                contentContainerStyle={styles.items}
+            >
+                <View style={styles.logo}>
+                    <Logo size={38} />
+                </View>
+                {TABS.map((tab) => (
+                    <TabButton key={tab.href} tab={tab} hasLabel />
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sidebar: { borderRightWidth: 1, borderRightColor: COLORS.fill, backgroundColor: COLORS.sidebar },
+    items: { alignItems: 'center', gap: 8, padding: 8 },
+    logo: { paddingTop: 22, paddingBottom: 26 },
+});

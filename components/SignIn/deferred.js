@@ -1,0 +1,2 @@
+export { default as SignInScreen } from './SignInScreen';
+export { default as VerificationSheet } from './VerificationSheet';

@@ -1,0 +1,4 @@
+// The web app's one lazy chunk, rendered through createDeferredComponent. It holds every component that
+// needs gesture-handler, reanimated or the form libraries. With a second chunk, Metro would move the
+// modules they share into the initial download.
+export * from './SignIn/deferred';

@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import AppText from '../../components/AppText';
+import Sheet from '../../components/Sheet';
+import { DURATIONS_MS } from '../../constants/tokens';
+import { confirmAction } from '../../stores/confirmation';
+import { showToast } from '../../stores/toast';
+import { advanceTime, renderWithProviders } from '../support/renderApp';
+
+function ScreenWithSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+        <>
+            <AppText>Screen text</AppText>
+            {isOpen && <Sheet title="Sheet title" onClose={() => setIsOpen(false)} />}
+        </>
+    );
+}
+
+function openConfirmation() {
+    let result;
+    act(() => {
+        result = confirmAction({ title: 'Delete it?', confirmLabel: 'Delete' });
+    });
+    return result;
+}
+
+async function dragSheet(translationY) {
+    await act(async () =>
+        fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY, velocityY: 0 }]),
+    );
+    await advanceTime(0);
+    await advanceTime(DURATIONS_MS.long);
+}
+
+beforeEach(async () => {
+    jest.spyOn(BackHandler, 'addEventListener');
+    renderWithProviders(<ScreenWithSheet />);
+    await advanceTime(0);
+});
+
+test('a sheet hides the screen from screen readers until it closes', async () => {
+    expect(screen.queryByText('Screen text')).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Screen text')).toBeOnTheScreen();
+});
+
+test('Back closes only the top overlay', async () => {
+    const result = openConfirmation();
+    const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    await expect(result).resolves.toBe(false);
+    expect(screen.getByText('Sheet title')).toBeOnTheScreen();
+});
+
+test('a confirmation resolves to true when its button is pressed', async () => {
+    const result = openConfirmation();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    await expect(result).resolves.toBe(true);
+});
+
+test('a long drag on the handle closes the sheet', async () => {
+    await dragSheet(150);
+
+    expect(screen.queryByText('Sheet title')).toBeNull();
+});
+
+test('a short drag on the handle leaves the sheet open', async () => {
+    await dragSheet(40);
+
+    expect(screen.getByText('Sheet title')).toBeOnTheScreen();
+});
+
+test('a toast disappears after its duration', async () => {
+    act(() => showToast({ title: 'Saved' }));
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+    await advanceTime(3000);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+});
