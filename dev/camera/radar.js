@@ -26,8 +26,8 @@ function drawFrame(frameIndex) {
         ),
     );
     return `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="360">
-        <filter id="noise" x="-20%" y="-20%" width="140%" height="140%">
-            <feTurbulence type="fractalNoise" baseFrequency=".025" numOctaves="3"/>
+        <filter id="noise" filterUnits="userSpaceOnUse" color-interpolation-filters="sRGB">
+            <feTurbulence type="fractalNoise" baseFrequency=".025" numOctaves="2"/>
             <feDisplacementMap in="SourceGraphic" scale="70" xChannelSelector="R" yChannelSelector="G"/>
         </filter>
         <rect width="480" height="360" fill="#151B30"/>

@@ -17,7 +17,8 @@ function createInitialState(now) {
 
 /** Loads the fakes' mutable `state`. It is written back after `scheduleSave()` and when the process exits. */
 export function openState(stateDirectory) {
-    const filePath = path.join(stateDirectory, 'state.json');
+    // Metro watches *.json files under dev/ and would show its refresh indicator on every save.
+    const filePath = path.join(stateDirectory, 'fakes.state');
     const state = existsSync(filePath)
         ? JSON.parse(readFileSync(filePath, 'utf8'))
         : createInitialState(new Date());

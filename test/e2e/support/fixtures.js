@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from its first parameter. */
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { signInUser } from '../../../dev/client/accounts';
