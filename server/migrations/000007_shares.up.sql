@@ -9,6 +9,8 @@ CREATE TABLE shares (
     -- An active share grants access until ends_at, or indefinitely when it is NULL.
     ends_at timestamptz,
     invited_at timestamptz NOT NULL,
+    -- True from an invitation or resend until the SMTP server accepts its mail.
+    is_mail_due boolean NOT NULL DEFAULT true,
     accepted_at timestamptz,
     revoked_at timestamptz,
     created_at timestamptz NOT NULL
@@ -16,3 +18,4 @@ CREATE TABLE shares (
 CREATE UNIQUE INDEX shares_invitee_idx ON shares (panel_id, invitee_email) WHERE state <> 'revoked';
 CREATE INDEX shares_panel_id_idx ON shares (panel_id);
 CREATE INDEX shares_user_id_idx ON shares (user_id, panel_id);
+CREATE INDEX shares_mail_due_idx ON shares (invited_at) WHERE is_mail_due AND state = 'pending';

@@ -7,8 +7,11 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 
+	"tilelight/server/api"
 	"tilelight/server/internal/config"
 	"tilelight/server/internal/database"
+	"tilelight/server/internal/hub"
+	"tilelight/server/internal/hub/smartthings"
 	"tilelight/server/internal/mail"
 )
 
@@ -19,6 +22,7 @@ type Dependencies struct {
 	DB     *database.DB
 	Redis  *redis.Client
 	Mailer mail.Sender
+	Hub    hub.Client
 }
 
 // OpenDependencies connects to the real services that settings name. The caller closes the result.
@@ -37,6 +41,7 @@ func OpenDependencies(ctx context.Context, settings config.Config, clock clockwo
 		DB:     db,
 		Redis:  redisClient,
 		Mailer: mail.SMTPSender{Config: settings.Mail},
+		Hub:    newSmartThingsClient(settings, clock),
 	}, nil
 }
 
@@ -54,4 +59,15 @@ func NewRedisClient(redisURL string) (*redis.Client, error) {
 func (d Dependencies) Close() error {
 	d.DB.Pool.Close()
 	return d.Redis.Close()
+}
+
+func newSmartThingsClient(settings config.Config, clock clockwork.Clock) *smartthings.Client {
+	return smartthings.NewClient(smartthings.Settings{
+		AppID:        settings.SmartThings.AppID,
+		ClientID:     settings.SmartThings.ClientID,
+		ClientSecret: settings.SmartThings.ClientSecret,
+		APIURL:       settings.SmartThings.APIURL,
+		KeyURL:       settings.SmartThings.KeyURL,
+		RedirectURL:  settings.PublicURL + api.BasePath + "/hub/callback",
+	}, clock)
 }

@@ -31,6 +31,11 @@ func InvalidField(field, format string, args ...any) *Error {
 	return New(api.ErrorCodeInvalidRequest, "%s: %s", field, fmt.Sprintf(format, args...)).WithField(field)
 }
 
+// IDConflict reports that a create request's client-generated id belongs to another resource.
+func IDConflict(id api.ID) *Error {
+	return New(api.ErrorCodeIDConflict, "id %s is already in use", id).WithField("id")
+}
+
 // LimitExceeded reports that a request would exceed limit. unitName is, for example, "tiles per panel".
 func LimitExceeded(code api.ErrorCode, limit int, unitName string) *Error {
 	err := New(code, "the limit is %d %s", limit, unitName)

@@ -12,11 +12,13 @@ import (
 	"tilelight/server/api"
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/share"
 )
 
 // Services holds the rules that the handlers call.
 type Services struct {
 	Accounts *account.Service
+	Shares   *share.Service
 }
 
 // handlers implements ServerInterface.

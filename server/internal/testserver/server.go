@@ -15,6 +15,7 @@ import (
 	"tilelight/server/internal/app"
 	"tilelight/server/internal/config"
 	"tilelight/server/internal/database"
+	"tilelight/server/internal/hub/hubtest"
 )
 
 // AppURL is the configured origin of both the API and the web app.
@@ -31,6 +32,7 @@ type Server struct {
 	Clock   *clockwork.FakeClock
 	Redis   *miniredis.Miniredis
 	Mailbox *Mailbox
+	Hub     *hubtest.Hub
 
 	t            testing.TB
 	dependencies app.Dependencies
@@ -55,6 +57,7 @@ func New(t testing.TB, options ...Option) *Server {
 		Redis:   miniredis.RunT(t),
 		Mailbox: &Mailbox{},
 	}
+	server.Hub = hubtest.NewHub(server.Clock)
 	server.dependencies = app.Dependencies{
 		Config: config.Config{
 			PublicURL:          AppURL,
@@ -66,6 +69,7 @@ func New(t testing.TB, options ...Option) *Server {
 		},
 		Clock:  server.Clock,
 		Mailer: server.Mailbox,
+		Hub:    server.Hub,
 	}
 	for _, option := range options {
 		option(&server.dependencies)

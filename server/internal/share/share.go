@@ -1,0 +1,144 @@
+// Package share invites users to panels, and changes and revokes their access.
+package share
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
+
+	"tilelight/server/api"
+	"tilelight/server/internal/access"
+	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/database"
+	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/mail"
+	"tilelight/server/internal/ratelimit"
+	"tilelight/server/internal/secret"
+	"tilelight/server/internal/stream"
+)
+
+// Service holds the sharing rules.
+type Service struct {
+	DB        *database.DB
+	Clock     clockwork.Clock
+	Keyring   *secret.Keyring
+	Limiter   *ratelimit.Limiter
+	Publisher *stream.Publisher
+	Access    *access.Service
+	Jobs      *jobs.Runner
+	Mailer    mail.Sender
+	// AppURL is the origin of invitation links.
+	AppURL string
+}
+
+// ListShares returns the pending and active shares of panelID that have not ended.
+func (s *Service) ListShares(ctx context.Context, principal access.Principal, panelID uuid.UUID) (api.ShareList, error) {
+	if err := s.Access.RequirePanelOwner(ctx, principal, panelID); err != nil {
+		return api.ShareList{}, err
+	}
+	rows, err := s.DB.ListOpenShares(ctx, database.ListOpenSharesParams{PanelID: panelID, Now: s.Clock.Now()})
+	if err != nil {
+		return api.ShareList{}, fmt.Errorf("list shares of panel %s: %w", panelID, err)
+	}
+	items := make([]api.Share, len(rows))
+	for index, row := range rows {
+		items[index] = toAPIShare(row.Share)
+		items[index].UserName = row.UserName
+	}
+	return api.ShareList{Items: items}, nil
+}
+
+// UpdateShare changes a share's role or end date. Open streams follow at once.
+func (s *Service) UpdateShare(ctx context.Context, principal access.Principal, shareID uuid.UUID, update api.ShareUpdate) (api.Share, error) {
+	if _, err := s.getOwnedShare(ctx, principal, shareID); err != nil {
+		return api.Share{}, err
+	}
+	params := database.UpdateShareParams{ID: shareID, NewRole: (*string)(update.Role), HasEndsAt: update.EndsAt.IsSpecified()}
+	if endsAt, err := update.EndsAt.Get(); err == nil {
+		params.EndsAt = &endsAt
+	}
+	if err := s.validateEndsAt(params.EndsAt); err != nil {
+		return api.Share{}, err
+	}
+
+	share, err := s.DB.UpdateShare(ctx, params)
+	if database.IsNoRows(err) {
+		return api.Share{}, apperror.NotFound("share")
+	}
+	if err != nil {
+		return api.Share{}, fmt.Errorf("update share %s: %w", shareID, err)
+	}
+	s.publishAccessChange(ctx, share)
+	return toAPIShare(share), nil
+}
+
+// RevokeShare ends a share, for the panel's owner or for the share's own user.
+func (s *Service) RevokeShare(ctx context.Context, principal access.Principal, shareID uuid.UUID) error {
+	share, err := s.getShare(ctx, shareID)
+	if err != nil {
+		return err
+	}
+	isLeaving := share.UserID != nil && *share.UserID == principal.UserID
+	if !isLeaving {
+		if err := s.Access.RequirePanelOwner(ctx, principal, share.PanelID); err != nil {
+			return err
+		}
+	}
+	share, err = s.DB.RevokeShare(ctx, database.RevokeShareParams{ID: shareID, Now: s.Clock.Now()})
+	if err != nil {
+		return fmt.Errorf("revoke share %s: %w", shareID, err)
+	}
+	s.publishAccessChange(ctx, share)
+	return nil
+}
+
+func (s *Service) getShare(ctx context.Context, shareID uuid.UUID) (database.Share, error) {
+	share, err := s.DB.GetShare(ctx, shareID)
+	if database.IsNoRows(err) {
+		return share, apperror.NotFound("share")
+	}
+	if err != nil {
+		return share, fmt.Errorf("get share %s: %w", shareID, err)
+	}
+	return share, nil
+}
+
+func (s *Service) getOwnedShare(ctx context.Context, principal access.Principal, shareID uuid.UUID) (database.Share, error) {
+	share, err := s.getShare(ctx, shareID)
+	if err != nil {
+		return share, err
+	}
+	return share, s.Access.RequirePanelOwner(ctx, principal, share.PanelID)
+}
+
+func (s *Service) validateEndsAt(endsAt *time.Time) error {
+	if endsAt != nil && !endsAt.After(s.Clock.Now()) {
+		return apperror.InvalidField("endsAt", "must be in the future")
+	}
+	return nil
+}
+
+func (s *Service) publishAccessChange(ctx context.Context, share database.Share) {
+	if share.UserID != nil {
+		s.Publisher.PublishAccessChange(ctx, *share.UserID)
+	}
+}
+
+func toAPIShare(share database.Share) api.Share {
+	return api.Share{
+		ID:                  share.ID,
+		PanelID:             share.PanelID,
+		InviteeEmail:        share.InviteeEmail,
+		UserID:              share.UserID,
+		Role:                share.Role,
+		State:               share.State,
+		EndsAt:              share.EndsAt,
+		InvitedAt:           share.InvitedAt,
+		InvitationExpiresAt: getInvitationExpiry(share),
+		CreatedAt:           share.CreatedAt,
+		RevokedAt:           share.RevokedAt,
+	}
+}
