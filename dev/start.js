@@ -11,6 +11,10 @@ function printMessage({ to, subject, text }) {
     console.log(`Mail to ${to}: ${subject}${subject.includes(codeOrLink) ? '' : ` (${codeOrLink})`}`);
 }
 
+function printSeedError(error) {
+    console.error(`Seeding failed: ${error.message}\n"npm run dev -- --reset" seeds a new database.`);
+}
+
 function printAddresses(urls) {
     const emails = Object.values(TEST_USERS).map(({ email }) => email);
     console.log(`
@@ -37,10 +41,7 @@ runScript(async () => {
         // The codes that the seed requests are already used.
         onMessage: (message) => isReady && printMessage(message),
     });
-    await Promise.all([
-        provisionBackend(settings, fakes).catch((error) => console.error(`Seeding failed: ${error.message}`)),
-        startExpo(settings),
-    ]);
+    await Promise.all([provisionBackend(settings, fakes).catch(printSeedError), startExpo(settings)]);
     isReady = true;
     printAddresses(settings.urls);
 });

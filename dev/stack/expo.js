@@ -4,7 +4,9 @@ import { ROOT_DIRECTORY } from './settings';
 
 const STARTUP_TIMEOUT_MS = 180_000;
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+// Without EXPO_UNSTABLE_HEADLESS, Expo downloads its debugger shell at startup, even with EXPO_OFFLINE.
+const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export async function startExpo({ host, ports, urls }) {
     const args = ['start', 'dev', '--port', String(ports.expo), '--host', host ? 'lan' : 'localhost'];
