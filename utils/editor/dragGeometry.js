@@ -44,9 +44,19 @@ export function getDropArea({ mode, target }, offset, metrics) {
     const rowDelta = Math.round(offset.y / (metrics.cellHeight + metrics.gap));
     if (mode === 'resize') {
         const maxWidth = Math.min(RANGES.tileSpan.max, metrics.columnCount - x);
-        return { x, y, w: clampNumber(w + columnDelta, 1, maxWidth), h: clampNumber(h + rowDelta, 1, RANGES.tileSpan.max) };
+        return {
+            x,
+            y,
+            w: clampNumber(w + columnDelta, 1, maxWidth),
+            h: clampNumber(h + rowDelta, 1, RANGES.tileSpan.max),
+        };
     }
-    return { x: clampNumber(x + columnDelta, 0, metrics.columnCount - w), y: clampNumber(y + rowDelta, 0, metrics.rowCount - h), w, h };
+    return {
+        x: clampNumber(x + columnDelta, 0, metrics.columnCount - w),
+        y: clampNumber(y + rowDelta, 0, metrics.rowCount - h),
+        w,
+        h,
+    };
 }
 
 /**

@@ -13,7 +13,7 @@ import { positionNewTiles } from './gridEditing';
  * idempotent, because a snapshot can contain the change before the request's response arrives.
  */
 
-function getPosition({ id, x, y, w, h }) {
+export function getPosition({ id, x, y, w, h }) {
     return { id, x, y, w, h };
 }
 
@@ -62,7 +62,8 @@ const OPERATION_TYPES = {
         }),
     },
     setPin: {
-        apply: (draft, { tile, pin }) => changeTiles(draft, { [tile.id]: { pinLength: pin?.length ?? null } }),
+        apply: (draft, { tile, pin }) =>
+            changeTiles(draft, { [tile.id]: { pinLength: pin?.length ?? null } }),
         // Undo must never remove a PIN, and the client does not know the previous one.
         invert: () => null,
     },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
     fitTilesToColumns,
     placeTile,
@@ -31,12 +31,27 @@ describe('placeTile', () => {
     test.each([
         ['moves into a free cell', ['AB.'], { x: 2 }, ['.BA']],
         ['swaps with a neighbor', ['ABC', 'DEF'], { x: 1 }, ['BAC', 'DEF']],
-        ['swaps across a full grid', ['AB', 'CD', 'EF', 'GH', 'IJ', 'KL'], { y: 3 }, ['GB', 'CD', 'EF', 'AH', 'IJ', 'KL']],
+        [
+            'swaps across a full grid',
+            ['AB', 'CD', 'EF', 'GH', 'IJ', 'KL'],
+            { y: 3 },
+            ['GB', 'CD', 'EF', 'AH', 'IJ', 'KL'],
+        ],
         ['moves a neighbor aside to the closest free cell', ['A..B.'], { x: 3 }, ['..BA.']],
         ['moves two small neighbors into the vacated area', ['AA', 'BC', 'DE'], { y: 1 }, ['BC', 'AA', 'DE']],
-        ['pushes rows down when no free area is near', ['AB', 'CC', 'DE', 'FG'], { h: 2 }, ['AB', 'A.', 'CC', 'DE', 'FG']],
+        [
+            'pushes rows down when no free area is near',
+            ['AB', 'CC', 'DE', 'FG'],
+            { h: 2 },
+            ['AB', 'A.', 'CC', 'DE', 'FG'],
+        ],
         ['clamps a position outside the grid', ['AA.'], { x: 9, y: -4 }, ['.AA']],
-        ['clamps a size to the column count and to four rows', ['A.'], { w: 3, h: 9 }, ['AA', 'AA', 'AA', 'AA']],
+        [
+            'clamps a size to the column count and to four rows',
+            ['A.'],
+            { w: 3, h: 9 },
+            ['AA', 'AA', 'AA', 'AA'],
+        ],
         ['grows leftward at the right edge', ['..A'], { w: 2 }, ['.AA']],
         ['ignores a tile that no longer exists', ['BC'], { x: 1 }, ['BC']],
     ])('%s', (_name, rows, changes, expectedRows) => {
@@ -100,7 +115,8 @@ describe('any sequence of edits', () => {
     }
 
     function expectValidGrid(tiles, columns, expectedTileCount) {
-        const isOutOfBounds = ({ x, y, w, h }) => x < 0 || y < 0 || x + w > columns || w < 1 || w > 4 || h < 1 || h > 4;
+        const isOutOfBounds = ({ x, y, w, h }) =>
+            x < 0 || y < 0 || x + w > columns || w < 1 || w > 4 || h < 1 || h > 4;
         const hasOverlap = (tile) => tiles.some((other) => other !== tile && isOverlapping(tile, other));
         expect(new Set(tiles.map((tile) => tile.id)).size).toBe(expectedTileCount);
         expect(tiles.filter((tile) => isOutOfBounds(tile) || hasOverlap(tile))).toEqual([]);

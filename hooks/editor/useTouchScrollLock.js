@@ -1,0 +1,2 @@
+/** Does nothing: on phones an active gesture already cancels the scroll view's touch. */
+export function useTouchScrollLock() {}

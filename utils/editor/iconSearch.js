@@ -1,0 +1,39 @@
+import uniq from 'lodash/uniq';
+import { GENERAL_ICON_IDS, ICON_SUGGESTIONS } from '../../constants/iconSuggestions';
+import { hasEveryWord, normalizeSearchText } from '../search';
+
+/** Returns icons that suit `tile`, starting with its default icon. */
+export function getSuggestedIconIds({ controlType, attribute, kind }, defaultIconId) {
+    const iconIds = ICON_SUGGESTIONS[controlType] ?? ICON_SUGGESTIONS[attribute] ?? ICON_SUGGESTIONS[kind];
+    return uniq([defaultIconId, ...(iconIds ?? []), ...GENERAL_ICON_IDS]);
+}
+
+/** Prepares the `[name, aliases, tags]` rows of the icon index for `searchIcons`. */
+export function createIconEntries(iconIndex) {
+    return iconIndex.map(([iconId, aliases, tags]) => ({
+        iconId,
+        names: [iconId, ...aliases].join(' '),
+        keywords: [iconId, ...aliases, ...tags].join(' ').toLowerCase(),
+    }));
+}
+
+/** Returns the ids of the icons that match `query`: suggestions, then by name, alias and tag. */
+export function searchIcons(entries, query, suggestedIconIds) {
+    const words = normalizeSearchText(query);
+    if (!words) return uniq([...suggestedIconIds, ...entries.map((entry) => entry.iconId)]);
+
+    const queryId = words.replaceAll(' ', '-');
+    const rankPredicates = [
+        ({ iconId }) => suggestedIconIds.includes(iconId),
+        ({ iconId }) => `${iconId}-`.startsWith(`${queryId}-`),
+        ({ iconId }) => `-${iconId}-`.includes(`-${queryId}-`),
+        ({ iconId }) => `-${iconId}`.includes(`-${queryId}`),
+        ({ names }) => hasEveryWord(names, words),
+        () => true,
+    ];
+    const iconIdsByRank = rankPredicates.map(() => []);
+    for (const entry of entries.filter(({ keywords }) => hasEveryWord(keywords, words))) {
+        iconIdsByRank[rankPredicates.findIndex((isMatch) => isMatch(entry))].push(entry.iconId);
+    }
+    return iconIdsByRank.flat();
+}
