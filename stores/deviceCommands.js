@@ -6,8 +6,8 @@ import { clearPinGrant } from './pinStore';
 import { showErrorToast, showToast } from './toast';
 
 const DEBOUNCE_MS = 800;
-// Both leave time for the status read that the server makes after an unconfirmed command, and for one poll.
-const CONFIRMATION_TIMEOUT_MS = 22_000;
+// Both leave time for the status read that the server makes about 10 s after an unconfirmed command.
+const CONFIRMATION_TIMEOUT_MS = 15_000;
 const MOVEMENT_TIMEOUT_MS = 45_000;
 
 const debounceTimeoutIds = new Map();

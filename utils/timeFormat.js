@@ -13,3 +13,8 @@ export function formatClockTime(date, uses24HourClock) {
 export function formatDuration(timestamp, nowMs) {
     return formatAge(timestamp, nowMs).match(/^(.+) ago$/)?.[1];
 }
+
+export function formatCountdown(seconds) {
+    if (seconds <= 90) return `${seconds} s`;
+    return seconds <= 3600 ? `${Math.ceil(seconds / 60)} min` : `${Math.ceil(seconds / 3600)} h`;
+}

@@ -16,9 +16,12 @@ export function formatFanSpeed(speed, maxSpeed) {
     return maxSpeed < FAN_SPEED_NAMES.length ? FAN_SPEED_NAMES[Math.min(speed, maxSpeed)] : `${speed}%`;
 }
 
-export function getLightColor({ hue, saturation }) {
-    const hasColor = Number.isFinite(hue) && saturation >= MIN_COLOR_SATURATION;
-    return hasColor ? convertHubColorToHex({ hue, saturation }) : STATUS_COLORS.lightOn;
+export function isColoredLight({ hue, saturation }) {
+    return Number.isFinite(hue) && saturation >= MIN_COLOR_SATURATION;
+}
+
+export function getLightColor(values) {
+    return isColoredLight(values) ? convertHubColorToHex(values) : STATUS_COLORS.lightOn;
 }
 
 function describePercentage(percent) {

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 const SWEEP_RADIANS = 1.5 * Math.PI;
 
 /** Returns the point at `ratio` (0 to 1) along an arc that is centered on the origin and open below. */
@@ -14,6 +16,22 @@ export function getArcPath(startRatio, endRatio, radius) {
 }
 
 /** The inverse of `getArcPoint`. A point in the opening gives a ratio below 0 or above 1. */
-export function getArcRatio({ x, y }) {
+function getArcRatio({ x, y }) {
     return Math.atan2(x, -y) / SWEEP_RADIANS + 0.5;
+}
+
+/**
+ * Returns the setpoint that a drag from `origin` to `point` moves, with its new `value`. Points are in
+ * dial radii from the center. Returns undefined unless the drag began on the ring.
+ */
+export function getDraggedSetpoint({ minimum, maximum, setpoints }, origin, point) {
+    const isOnRing =
+        Math.abs(Math.hypot(origin.x, origin.y) - 0.92) < 0.25 && Math.abs(getArcRatio(origin) - 0.5) < 0.55;
+    if (!isOnRing || setpoints.length === 0) return undefined;
+
+    const getValue = (position) => minimum + getArcRatio(position) * (maximum - minimum);
+    const getDistance = ({ value }) => Math.abs(value - getValue(origin));
+    const [setpoint] = [...setpoints].sort((a, b) => getDistance(a) - getDistance(b));
+    const value = Number((Math.round(getValue(point) / setpoint.step) * setpoint.step).toFixed(2));
+    return { ...setpoint, value: clamp(value, setpoint.minimum, setpoint.maximum) };
 }

@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RANGES } from '../../constants/limits';
+import { SPACING } from '../../constants/tokens';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { usePanelStore } from '../../stores/panelStore';
+import { arrangeTiles, getGridMetrics, getGridSize, getTileFrame } from '../../utils/gridLayout';
+import { isPanelReadOnly } from '../../utils/panelState';
+import LiveTile from './LiveTile';
+
+/** Mounts only the rows on and near the screen. A FlatList cannot, because tiles span rows. */
+export default function PanelGrid({ palette }) {
+    const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
+    const panel = usePanelStore((state) => state.panel);
+    const tiles = usePanelStore((state) => state.tiles);
+    const scenesById = usePanelStore((state) => state.scenesById);
+    const isReadOnly = usePanelStore(isPanelReadOnly);
+    const [topRowIndex, setTopRowIndex] = useState(0);
+
+    const metrics = getGridMetrics(panel, width - insets.left - insets.right - 2 * SPACING.gutter);
+    const { columnCount } = metrics;
+    const arrangedTiles = useMemo(
+        () => arrangeTiles(tiles, panel.columns, columnCount),
+        [tiles, panel.columns, columnCount],
+    );
+
+    const rowHeight = metrics.cellHeight + metrics.gap;
+    const screenRowCount = Math.ceil(height / rowHeight);
+    // The first paint mounts as little as it can. Scrolling keeps a screen of rows ready on each side.
+    const overscanRowCount = topRowIndex === 0 ? 1 : screenRowCount;
+    const mountedTiles = arrangedTiles.filter(
+        ({ y, h }) =>
+            y + h > topRowIndex - overscanRowCount && y < topRowIndex + screenRowCount + overscanRowCount,
+    );
+
+    function handleScroll({ nativeEvent }) {
+        setTopRowIndex(Math.max(0, Math.floor(nativeEvent.contentOffset.y / rowHeight)));
+    }
+
+    return (
+        <ScrollView
+            testID="panelGrid"
+            onScroll={handleScroll}
+            scrollEventThrottle={32}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
+        >
+            <View style={getGridSize(arrangedTiles, metrics)}>
+                {mountedTiles.map((tile) => (
+                    <LiveTile
+                        key={tile.id}
+                        tile={tile}
+                        scene={scenesById[tile.sceneId]}
+                        palette={palette}
+                        fontScale={Math.min(RANGES.fontScale.max, panel.fontScale * systemFontScale)}
+                        isReadOnly={isReadOnly}
+                        isMotionReduced={isMotionReduced}
+                        {...getTileFrame(tile, metrics)}
+                    />
+                ))}
+            </View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The top padding leaves room for the focus ring of the first row.
+    content: { alignItems: 'center', paddingTop: 4 },
+});

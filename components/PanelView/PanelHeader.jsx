@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useFormFactor } from '../../hooks/useFormFactor';
+import { usePanelStore } from '../../stores/panelStore';
+import { formatAge } from '../../utils/text';
+import { joinStateText } from '../../utils/tiles/describeTile';
+import IconButton from '../IconButton';
+import ScreenHeader from '../ScreenHeader';
+import SummaryChips from './SummaryChips';
+
+const DISCONNECTED_REASONS = ['offline', 'unreachable'];
+
+function getSubtitle({ location, role, serverTime }, staleReason, nowMs) {
+    if (staleReason === 'connecting') return 'Updating…';
+    const updatedAt = DISCONNECTED_REASONS.includes(staleReason) ? serverTime : location?.lastSyncAt;
+    if (staleReason && updatedAt) return `Updated ${formatAge(updatedAt, nowMs)}`;
+    return joinStateText(location?.name, role === 'viewer' && 'Viewing');
+}
+
+export default function PanelHeader({ palette, staleReason }) {
+    const { isWide } = useFormFactor();
+    const nowMs = useCurrentMinute(staleReason !== null);
+    const panel = usePanelStore((state) => state.panel);
+    const isOwner = usePanelStore((state) => state.role === 'owner');
+    const subtitle = usePanelStore((state) => getSubtitle(state, staleReason, nowMs));
+
+    return (
+        <ScreenHeader
+            title={panel.name}
+            subtitle={subtitle}
+            backHref="/"
+            color={palette.text}
+            secondaryColor={palette.secondaryText}
+            buttonColor={palette.control}
+        >
+            {isWide && !staleReason && <SummaryChips palette={palette} />}
+            {isOwner && !DISCONNECTED_REASONS.includes(staleReason) && (
+                <IconButton
+                    icon={Pencil}
+                    label="Edit panel"
+                    color={palette.text}
+                    backgroundColor={palette.control}
+                    onPress={() => router.push(`/panels/${panel.id}/edit`)}
+                />
+            )}
+        </ScreenHeader>
+    );
+}
