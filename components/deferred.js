@@ -2,3 +2,5 @@
 // needs gesture-handler, reanimated or the form libraries. With a second chunk, Metro would move the
 // modules they share into the initial download.
 export * from './SignIn/deferred';
+export * from './DeviceSheet/deferred';
+export * from './Pin/deferred';
