@@ -3,11 +3,14 @@ import { executeScene, sendDeviceCommand } from '../services/api/commands';
 import { triggerHaptic } from '../services/haptics';
 import { isPanelReadOnly } from '../utils/panelState';
 import { getCommandLabel, needsConfirmation } from '../utils/tiles/commandRules';
-import { confirmAction } from './confirmation';
+import { confirmAction, useConfirmationStore } from './confirmation';
+import { createPromptStore } from './createPromptStore';
 import { sendCommand, sendDebouncedCommand, showCommandError } from './deviceCommands';
 import { usePanelStore } from './panelStore';
-import { hasPinGrant, requestPin } from './pinStore';
+import { hasPinGrant, requestPin, usePinPromptStore } from './pinStore';
 import { showToast } from './toast';
+
+export const useDeviceSheetStore = createPromptStore();
 
 function isViewer() {
     return usePanelStore.getState().role === 'viewer';
@@ -70,4 +73,17 @@ export async function runSceneTile(tile, label) {
     } catch (error) {
         showCommandError(tile, error);
     }
+}
+
+export async function openDeviceSheet(tile, label) {
+    triggerHaptic('medium');
+    if (await authorizeTile(tile, { label, actionLabel: 'Continue' })) {
+        useDeviceSheetStore.getState().open({ tileId: tile.id });
+    }
+}
+
+export function closeTilePrompts() {
+    [useDeviceSheetStore, usePinPromptStore, useConfirmationStore].forEach((store) =>
+        store.getState().close(false),
+    );
 }

@@ -38,7 +38,7 @@ export default function DeviceSheet({ tile, onClose }) {
     const description = { ...describeDeviceState(tile, device), iconId };
     const { updatedAt } = getAttributeState(device, tile);
     const canControl = hasControlAccess && !isUnavailable && tile.commands?.length > 0;
-    const Controls = (canControl && CONTROLS_BY_TYPE[tile.controlType]) || StateSummary;
+    const Controls = canControl ? (CONTROLS_BY_TYPE[tile.controlType] ?? StateSummary) : StateSummary;
     const controlProps = {
         tile,
         description,

@@ -20,11 +20,11 @@ export default function PanelGrid({ palette }) {
     const isReadOnly = usePanelStore(isPanelReadOnly);
     const [topRowIndex, setTopRowIndex] = useState(0);
 
-    const metrics = getGridMetrics(panel, width - insets.left - insets.right - 2 * SPACING.gutter);
-    const { columnCount } = metrics;
+    const availableWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
+    const metrics = useMemo(() => getGridMetrics(panel, availableWidth), [panel, availableWidth]);
     const arrangedTiles = useMemo(
-        () => arrangeTiles(tiles, panel.columns, columnCount),
-        [tiles, panel.columns, columnCount],
+        () => arrangeTiles(tiles, panel.columns, metrics.columnCount),
+        [tiles, panel, metrics],
     );
 
     const rowHeight = metrics.cellHeight + metrics.gap;
