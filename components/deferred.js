@@ -4,3 +4,4 @@
 export * from './SignIn/deferred';
 export * from './DeviceSheet/deferred';
 export * from './Pin/deferred';
+export * from './Editor/deferred';

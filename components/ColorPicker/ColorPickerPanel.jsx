@@ -42,20 +42,19 @@ export default function ColorPickerPanel({ color: initialColor, onChange }) {
             <HueSlider accessibilityLabel="Hue" style={styles.slider} />
             <View style={styles.entry}>
                 <View style={[styles.preview, { backgroundColor: color }]} />
-                <View style={styles.field}>
-                    <Field
-                        label="Hex color"
-                        isLabelHidden
-                        value={text}
-                        error={hasError ? 'Enter a color like #7B3FD0 or #ABC.' : undefined}
-                        autoCapitalize="characters"
-                        autoCorrect={false}
-                        returnKeyType="done"
-                        selectTextOnFocus
-                        onChangeText={handleChangeText}
-                        onBlur={handleBlur}
-                    />
-                </View>
+                <Field
+                    label="Hex color"
+                    isLabelHidden
+                    value={text}
+                    error={hasError ? 'Enter a color like #7B3FD0 or #ABC.' : undefined}
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    returnKeyType="done"
+                    selectTextOnFocus
+                    onChangeText={handleChangeText}
+                    onBlur={handleBlur}
+                    style={styles.field}
+                />
             </View>
         </ColorPicker>
     );
@@ -66,6 +65,12 @@ const styles = StyleSheet.create({
     panel: { height: 180, borderRadius: RADII.card },
     slider: { borderRadius: 22 },
     entry: { flexDirection: 'row', gap: 12 },
-    preview: { width: 54, height: 54, borderRadius: RADII.capsule, borderWidth: 1, borderColor: COLORS.borderStrong },
+    preview: {
+        width: 54,
+        height: 54,
+        borderRadius: RADII.capsule,
+        borderWidth: 1,
+        borderColor: COLORS.borderStrong,
+    },
     field: { flex: 1 },
 });

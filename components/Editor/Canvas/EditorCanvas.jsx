@@ -1,0 +1,67 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, DURATIONS_MS, RADII, SHADOWS, SPACING } from '../../../constants/tokens';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { getCanvasMetrics } from '../../../utils/editor/canvasMetrics';
+import { getRowCount } from '../../../utils/gridPacking';
+import IconButton from '../../IconButton';
+import ScrollableGrid from './ScrollableGrid';
+
+const SPARE_ROW_COUNT = 2;
+
+export default function EditorCanvas({ draft, palette, bottomPadding, selectedTileId, handlers }) {
+    const [viewport, setViewport] = useState({ width: 0, height: 0 });
+    const [isZoomed, setIsZoomed] = useState(false);
+    const transitionMs = useReducedMotion() ? 0 : DURATIONS_MS.medium;
+    const { columns, tileSizePx, spacerPx, fontScale } = draft.panel;
+    const availableWidth = viewport.width - 2 * SPACING.gutter;
+
+    const appearance = useMemo(() => {
+        const metrics = getCanvasMetrics({ columns, tileSizePx, spacerPx }, availableWidth, isZoomed);
+        return { metrics, palette, fontScale, transitionMs };
+    }, [columns, tileSizePx, spacerPx, availableWidth, isZoomed, palette, fontScale, transitionMs]);
+    const { cellHeight, gap, canZoom } = appearance.metrics;
+    const visibleRowCount = Math.floor((viewport.height - bottomPadding) / (cellHeight + gap));
+
+    return (
+        <View
+            testID="editor-viewport"
+            style={styles.viewport}
+            onLayout={(event) => setViewport(event.nativeEvent.layout)}
+        >
+            {viewport.width > 0 && (
+                <ScrollableGrid
+                    tiles={draft.tiles}
+                    rowCount={Math.max(getRowCount(draft.tiles) + SPARE_ROW_COUNT, visibleRowCount)}
+                    viewport={viewport}
+                    bottomPadding={bottomPadding}
+                    appearance={appearance}
+                    selectedTileId={selectedTileId}
+                    handlers={handlers}
+                />
+            )}
+            {viewport.width > 0 && canZoom && (
+                <View style={[styles.zoom, { bottom: bottomPadding }]}>
+                    <IconButton
+                        icon={isZoomed ? ZoomOut : ZoomIn}
+                        label={isZoomed ? 'Zoom out' : 'Zoom in'}
+                        backgroundColor={COLORS.dialog}
+                        onPress={() => setIsZoomed(!isZoomed)}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    viewport: { flex: 1 },
+    zoom: {
+        position: 'absolute',
+        right: SPACING.gutter,
+        borderRadius: RADII.capsule,
+        boxShadow: SHADOWS.floating,
+    },
+});

@@ -1,0 +1,49 @@
+import { useEditorPinStore } from '../../stores/editorStore';
+import PinSheet from '../Pin/PinSheet';
+import AddTilesSheet from './AddTiles/AddTilesSheet';
+import PanelSettingsSheet from './Settings/PanelSettingsSheet';
+import TileSettingsSheet from './Settings/TileSettingsSheet';
+import { requestVerification } from '../../stores/verification';
+
+export default function EditorSheets({ editor, interaction, theme, isDocked }) {
+    const { draft, actions } = editor;
+    const { sheet, selectedTile, handlers } = interaction;
+    const { prompt: pinPrompt, close: closePinPrompt } = useEditorPinStore();
+    const sheetProps = { isDocked, onClose: handlers.onCloseSheet };
+    const settingsProps = { ...sheetProps, panel: draft.panel, theme, actions };
+
+    async function handleForgotPin() {
+        if (await requestVerification()) closePinPrompt(true);
+    }
+
+    return (
+        <>
+            {sheet?.name === 'add' && (
+                <AddTilesSheet
+                    {...sheetProps}
+                    draft={draft}
+                    onAdd={(templates) => handlers.onAddTiles(templates, sheet.startCell)}
+                />
+            )}
+            {sheet?.name === 'panel' && <PanelSettingsSheet {...settingsProps} />}
+            {sheet?.name === 'tile' && selectedTile && (
+                <TileSettingsSheet
+                    key={selectedTile.id}
+                    {...settingsProps}
+                    tile={selectedTile}
+                    onCommand={handlers.onCommand}
+                />
+            )}
+            {pinPrompt && (
+                <PinSheet
+                    tile={pinPrompt.tile}
+                    title="Enter this tile's PIN"
+                    actionLabel="Continue"
+                    onGranted={() => closePinPrompt(true)}
+                    onForgotPin={handleForgotPin}
+                    onClose={() => closePinPrompt(false)}
+                />
+            )}
+        </>
+    );
+}

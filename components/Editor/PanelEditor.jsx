@@ -1,0 +1,80 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/tokens';
+import { useEditorInteraction } from '../../hooks/editor/useEditorInteraction';
+import { usePanelEditor } from '../../hooks/editor/usePanelEditor';
+import { useFormFactor } from '../../hooks/useFormFactor';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useThemes } from '../../hooks/useThemes';
+import { usePanelStore } from '../../stores/panelStore';
+import { createPalette } from '../../utils/palette';
+import Banner from '../Banner';
+import Screen from '../Screen';
+import EditorCanvas from './Canvas/EditorCanvas';
+import EditorHeader from './EditorHeader';
+import EditorSheets from './EditorSheets';
+import EditorToolbar, { TOOLBAR_HEIGHT_PX } from './EditorToolbar';
+import TileList from './TileList';
+
+const DOCKED_MIN_WIDTH_PX = 1020;
+
+export default function PanelEditor({ onDone }) {
+    const { width, isWide } = useFormFactor();
+    const isDocked = width >= DOCKED_MIN_WIDTH_PX;
+    const isOnline = useIsOnline();
+    const editor = usePanelEditor();
+    const interaction = useEditorInteraction(editor, isDocked);
+    const { selectedTile, isListView, handlers } = interaction;
+
+    const savedTheme = usePanelStore((state) => state.theme);
+    const theme = useThemes().data?.find(({ id }) => id === editor.draft.panel.themeId) ?? savedTheme;
+    const palette = useMemo(() => createPalette(theme), [theme]);
+
+    const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+    const TileView = isListView ? TileList : EditorCanvas;
+
+    return (
+        <>
+            <Screen backgroundColor={palette.background} glowColor={palette.glow}>
+                <EditorHeader
+                    editor={editor}
+                    palette={palette}
+                    isCompact={!isWide}
+                    isListView={isListView}
+                    handlers={handlers}
+                    onDone={onDone}
+                />
+                {(!isOnline || editor.saveStatus === 'retrying') && (
+                    <Banner
+                        style={styles.banner}
+                        icon={CloudOff}
+                        color={palette.isDark ? undefined : palette.text}
+                        message={`${isOnline ? "Can't reach server" : 'Offline'} — keep the app open and your changes will be saved`}
+                    />
+                )}
+                <TileView
+                    draft={editor.draft}
+                    palette={palette}
+                    bottomPadding={bottomInset + (isWide ? 0 : TOOLBAR_HEIGHT_PX + SPACING.gap)}
+                    selectedTileId={selectedTile?.id ?? null}
+                    handlers={handlers}
+                />
+                {!isWide && (
+                    <EditorToolbar
+                        selectedTile={selectedTile}
+                        isListView={isListView}
+                        bottom={bottomInset}
+                        handlers={handlers}
+                    />
+                )}
+            </Screen>
+            <EditorSheets editor={editor} interaction={interaction} theme={theme} isDocked={isDocked} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { marginHorizontal: SPACING.gutter, marginBottom: 4 },
+});

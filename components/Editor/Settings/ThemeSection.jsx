@@ -1,0 +1,84 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SPACING } from '../../../constants/tokens';
+import { useThemes } from '../../../hooks/useThemes';
+import AppText from '../../AppText';
+import ErrorState from '../../ErrorState';
+import Skeleton from '../../Skeleton';
+import Touchable from '../../Touchable';
+import Section from './Section';
+
+const SAMPLE_FIELDS = ['tileOn', 'tileOff', 'tileOff', 'alert'];
+
+function ThemeOption({ theme, isSelected, onPress }) {
+    return (
+        <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.option}>
+            <View style={[styles.ring, isSelected && styles.ringSelected]}>
+                <View style={[styles.sample, { backgroundColor: theme.background }]}>
+                    {SAMPLE_FIELDS.map((field, index) => (
+                        <View key={index} style={[styles.sampleTile, { backgroundColor: theme[field] }]} />
+                    ))}
+                </View>
+            </View>
+            <AppText
+                variant="captionStrong"
+                color={isSelected ? COLORS.text : COLORS.textSecondary}
+                numberOfLines={1}
+            >
+                {theme.name}
+            </AppText>
+        </Touchable>
+    );
+}
+
+export default function ThemeSection({ themeId, onChange }) {
+    const { data: themes, error, refetch } = useThemes();
+    return (
+        <Section title="Theme">
+            {!themes &&
+                (error ? (
+                    <ErrorState error={error} onRetry={refetch} />
+                ) : (
+                    <Skeleton style={styles.skeleton} />
+                ))}
+            {themes && (
+                <ScrollView
+                    horizontal
+                    role="radiogroup"
+                    aria-label="Theme"
+                    style={styles.list}
+                    contentContainerStyle={styles.listContent}
+                >
+                    {themes.map((theme) => (
+                        <ThemeOption
+                            key={theme.id}
+                            theme={theme}
+                            isSelected={theme.id === themeId}
+                            onPress={() => onChange(theme.id)}
+                        />
+                    ))}
+                </ScrollView>
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { marginHorizontal: -SPACING.gutter },
+    listContent: { gap: 2, paddingHorizontal: SPACING.gutter - 4 },
+    option: { width: 74, alignItems: 'center', gap: 4 },
+    ring: { padding: 3, borderRadius: RADII.row + 5, borderWidth: 2, borderColor: COLORS.transparent },
+    ringSelected: { borderColor: COLORS.white },
+    sample: {
+        width: 64,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: 4,
+        paddingVertical: 8,
+        borderRadius: RADII.row,
+        borderWidth: 1,
+        borderColor: COLORS.borderStrong,
+    },
+    sampleTile: { width: 21, height: 21, borderRadius: 6 },
+    skeleton: { height: 96 },
+});
