@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/mail"
 	"net/url"
 	"slices"
 	"strings"
@@ -41,7 +42,7 @@ type Mail struct {
 	Port     int    `env:"SMTP_PORT" envDefault:"587"`
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
-	From     string `env:"MAIL_FROM,notEmpty"`
+	From     string `env:"MAIL_FROM"`
 }
 
 // SmartThings holds the settings of the registered SmartThings app.
@@ -64,6 +65,7 @@ func Load() (Config, error) {
 		validateSecretKey(config.SecretKey),
 		validateOrigin("PUBLIC_URL", config.PublicURL),
 		validateOrigin("APP_URL", config.AppURL),
+		validateMailFrom(config.Mail.From),
 	)
 }
 
@@ -88,6 +90,13 @@ func validateOrigin(settingName, value string) error {
 	parsed, err := url.Parse(value)
 	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Host == "" || parsed.Path != "" {
 		return fmt.Errorf("%s must be an http or https origin without a path, got %q", settingName, value)
+	}
+	return nil
+}
+
+func validateMailFrom(value string) error {
+	if _, err := mail.ParseAddress(value); err != nil {
+		return fmt.Errorf("MAIL_FROM must be an email address, got %q", value)
 	}
 	return nil
 }
