@@ -19,7 +19,8 @@ CREATE TABLE media_sources (
     refresh_sec integer NOT NULL CHECK (refresh_sec = 0 OR refresh_sec BETWEEN 5 AND 3600),
     fit text NOT NULL CHECK (fit IN ('cover', 'contain')),
     visibility text NOT NULL CHECK (visibility IN ('owner', 'members', 'everyone')),
-    created_at timestamptz NOT NULL,
+    -- When the cleanup job first found no tile using the source. NULL while a tile uses it.
+    unused_since timestamptz,
     CHECK (num_nonnulls(encrypted_url, uploaded_asset_id) = 1)
 );
 CREATE INDEX media_sources_owner_id_idx ON media_sources (owner_id);
