@@ -1,1 +1,1 @@
-DROP TABLE licenses;
+DROP TABLE license_reminders, pending_receipts, licenses;
