@@ -53,6 +53,7 @@ func New(dependencies Dependencies) (*App, error) {
 func (a *App) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Jobs.Run(ctx) })
+	group.Go(func() error { return a.Services.Streams.Run(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, a.config.ListenAddress, a.Handler) })
 	return group.Wait()
 }

@@ -5,10 +5,12 @@ import (
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/httpapi"
 	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/panel"
 	"tilelight/server/internal/ratelimit"
 	"tilelight/server/internal/secret"
 	"tilelight/server/internal/share"
 	"tilelight/server/internal/stream"
+	"tilelight/server/internal/theme"
 )
 
 // newServices constructs every service and registers its jobs with runner.
@@ -23,16 +25,25 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher,
 		Mailer: dependencies.Mailer, MailLimitPerClient: settings.MailLimitPerClient,
 	}
+	panels := &panel.Service{
+		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Access: accessService,
+	}
+	themes := &theme.Service{DB: db, Clock: clock, Publisher: publisher}
+	streams := &stream.Broker{Redis: dependencies.Redis, Clock: clock, Access: accessService, Snapshots: panels}
 	shares := &share.Service{
 		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher, Access: accessService,
 		Jobs: runner, Mailer: dependencies.Mailer, AppURL: settings.AppURL,
 	}
 
 	accounts.RegisterJobs(runner)
+	panels.RegisterJobs(runner)
 	shares.RegisterJobs(runner)
 
 	return httpapi.Services{
 		Accounts: accounts,
+		Panels:   panels,
+		Themes:   themes,
+		Streams:  streams,
 		Shares:   shares,
 	}
 }

@@ -12,13 +12,19 @@ import (
 	"tilelight/server/api"
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/panel"
 	"tilelight/server/internal/share"
+	"tilelight/server/internal/stream"
+	"tilelight/server/internal/theme"
 )
 
 // Services holds the rules that the handlers call.
 type Services struct {
 	Accounts *account.Service
 	Shares   *share.Service
+	Panels   *panel.Service
+	Themes   *theme.Service
+	Streams  *stream.Broker
 }
 
 // handlers implements ServerInterface.

@@ -102,4 +102,8 @@ func (s *Server) startInstance() {
 	s.t.Cleanup(httpServer.Close)
 	s.URL = httpServer.URL
 	s.transport = httpServer.Client().Transport
+
+	brokerResult := make(chan error)
+	go func() { brokerResult <- s.App.Services.Streams.Run(s.t.Context()) }()
+	s.t.Cleanup(func() { require.NoError(s.t, <-brokerResult) })
 }
