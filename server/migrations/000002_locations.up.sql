@@ -30,7 +30,8 @@ CREATE TABLE hub_consents (
     state_hmac bytea UNIQUE,
     code_hmac bytea UNIQUE,
     authorization_id uuid REFERENCES hub_authorizations ON DELETE CASCADE,
-    redeemed_at timestamptz,
+    -- The hub locations that the consent covers. Set when its code is redeemed, which makes it a grant.
+    hub_locations jsonb,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX hub_consents_user_id_idx ON hub_consents (user_id);
@@ -43,14 +44,23 @@ CREATE TABLE locations (
     authorization_id uuid NOT NULL REFERENCES hub_authorizations,
     name text NOT NULL,
     temperature_scale text NOT NULL CHECK (temperature_scale IN ('C', 'F')),
-    is_hub_reachable boolean NOT NULL DEFAULT true,
+    unreachable_since timestamptz,
+    is_hub_reachable boolean NOT NULL GENERATED ALWAYS AS (unreachable_since IS NULL) STORED,
     -- Incremented by every write that open streams must receive.
     revision bigint NOT NULL DEFAULT 0,
+    -- Room names by hub room id, as of the last full sync.
+    room_names jsonb NOT NULL DEFAULT '{}',
+    subscribed_capabilities text[] NOT NULL DEFAULT '{}',
     last_sync_at timestamptz,
+    last_sync_attempt_at timestamptz NOT NULL,
+    next_sync_at timestamptz NOT NULL,
+    -- A full sync also reads rooms and scenes, and checks the subscriptions.
+    next_full_sync_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL,
     UNIQUE (owner_id, hub_location_id)
 );
 CREATE INDEX locations_authorization_id_idx ON locations (authorization_id);
+CREATE INDEX locations_next_sync_at_idx ON locations (next_sync_at);
 
 -- The inputs of a location's connectorState.
 CREATE VIEW connectors AS

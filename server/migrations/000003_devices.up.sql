@@ -9,12 +9,13 @@ CREATE TABLE devices (
     supported boolean NOT NULL,
     -- The components and tile options that the capability catalog derived at the last sync.
     profile jsonb NOT NULL,
-    health text NOT NULL CHECK (health IN ('online', 'offline', 'unknown', 'removed')),
-    health_changed_at timestamptz,
+    -- A device that left the hub is kept, so that its tiles can be pointed at another one.
+    is_removed boolean NOT NULL DEFAULT false,
     updated_at timestamptz NOT NULL,
     UNIQUE (location_id, hub_device_id)
 );
 
+-- A device's health is its row main/healthCheck/health.
 CREATE TABLE device_states (
     device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
     component text NOT NULL,
@@ -22,7 +23,12 @@ CREATE TABLE device_states (
     attribute text NOT NULL,
     value jsonb NOT NULL,
     unit text,
+    -- When value last changed.
     updated_at timestamptz,
+    -- The hub's time of the latest report, changed or not, in whole seconds.
+    reported_at timestamptz,
+    -- The location's revision at the last change.
+    revision bigint NOT NULL DEFAULT 0,
     PRIMARY KEY (device_id, component, capability, attribute)
 );
 
@@ -35,6 +41,7 @@ CREATE TABLE device_events (
     occurred_at timestamptz NOT NULL
 );
 CREATE INDEX device_events_series_idx ON device_events (device_id, attribute, occurred_at);
+CREATE INDEX device_events_occurred_at_idx ON device_events (occurred_at);
 
 CREATE TABLE scenes (
     id uuid PRIMARY KEY,

@@ -56,6 +56,11 @@ func (o Option) IsControl() bool {
 	return slices.ContainsFunc(controls, func(entry control) bool { return entry.controlType == o.ControlType })
 }
 
+// ShowsCapability reports whether the option's tile shows an attribute of capabilityID.
+func (o Option) ShowsCapability(capabilityID string) bool {
+	return slices.ContainsFunc(o.Attributes, AttributeKey{Capability: capabilityID}.selectsKey)
+}
+
 // Profile is what a device can show and do. It is stored as JSON in devices.profile.
 type Profile struct {
 	Components []api.DeviceComponent `json:"components"`
