@@ -1,0 +1,188 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse } from '../../support/fakeApi';
+import {
+    buildGarageDoor,
+    buildLock,
+    buildSwitch,
+    buildThermostat,
+    withTile,
+} from '../../support/panelFixtures';
+import { advanceTime } from '../../support/renderApp';
+import { COMMAND_ROUTE, getButton, pressButton, renderPanel } from '../../support/renderPanel';
+
+describe('a switch tile', () => {
+    test('changes at once and names itself in the command', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await pressButton('Coffee, Off');
+
+        expect(getButton('Coffee, On')).toBeBusy();
+        expect(server.api.getRequests(COMMAND_ROUTE)).toMatchObject([
+            {
+                params: { id: 'coffee' },
+                body: { tileId: 'coffee-switch', capability: 'switch', command: 'on' },
+            },
+        ]);
+    });
+
+    test.each([
+        [502, 'commandFailed'],
+        [429, 'rateLimited'],
+    ])('returns to its prior state after a %i, and does not ask to reconnect', async (status, code) => {
+        const server = await renderPanel([buildSwitch('off')]);
+        server.api.setRoutes({ [COMMAND_ROUTE]: () => createErrorResponse(status, code) });
+        await pressButton('Coffee, Off');
+
+        expect(screen.getByText('Command failed')).toBeOnTheScreen();
+        expect(getButton('Coffee, Off')).toBeEnabled();
+        expect(screen.queryByText('Reconnect')).toBeNull();
+    });
+
+    test('does not flicker when a snapshot repeats the old value before the confirmation', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await pressButton('Coffee, Off');
+        await advanceTime(2_000);
+        await server.sendEvent('snapshot', server.snapshot);
+        expect(getButton('Coffee, On')).toBeBusy();
+
+        await advanceTime(4_000);
+        await server.sendValues('coffee', { switch: 'on' });
+        expect(getButton('Coffee, On')).not.toBeBusy();
+    });
+
+    test('does not flicker when the first of two quick taps is confirmed', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await pressButton('Coffee, Off');
+        await pressButton('Coffee, On');
+        await server.sendValues('coffee', { switch: 'on' });
+        expect(getButton('Coffee, Off')).toBeOnTheScreen();
+    });
+
+    test("is settled by the server's status read when the hub sends no event", async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await pressButton('Coffee, Off');
+        await advanceTime(10_000);
+        await server.sendValues('coffee', { switch: 'on' });
+        await advanceTime(5_500);
+
+        expect(getButton('Coffee, On')).not.toBeBusy();
+        expect(screen.queryByText('Command failed')).toBeNull();
+    });
+
+    test('reverts without a retry when the device never changes', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await pressButton('Coffee, Off');
+        await advanceTime(15_500);
+
+        expect(getButton('Coffee, Off')).toBeOnTheScreen();
+        expect(screen.getByText('Command failed')).toBeOnTheScreen();
+        expect(server.listCommands()).toEqual([['on']]);
+    });
+
+    test('sends nothing when the press moves 30 px', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        fireEvent(getButton('Coffee, Off'), 'pressIn', { nativeEvent: { pageX: 50, pageY: 100 } });
+        fireEvent.press(getButton('Coffee, Off'), { nativeEvent: { pageX: 80, pageY: 100 } });
+        await advanceTime(100);
+        expect(server.listCommands()).toEqual([]);
+    });
+
+    test('sends nothing when a long press is released', async () => {
+        const server = await renderPanel([buildSwitch('off')]);
+        await userEvent.longPress(getButton('Coffee, Off'), { duration: 700 });
+
+        expect(await screen.findByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+        expect(server.listCommands()).toEqual([]);
+    });
+});
+
+describe('a lock or door tile', () => {
+    test('unlocks after a confirmation, and reads "Unlocking…" until the hub confirms', async () => {
+        const server = await renderPanel([buildLock('locked')]);
+        await pressButton('Front door, Locked');
+        expect(server.listCommands()).toEqual([]);
+
+        await pressButton('Unlock');
+        expect(getButton('Front door, Unlocking…')).toBeOnTheScreen();
+
+        await server.sendValues('front-door', { lock: 'unlocked' });
+        expect(getButton('Front door, Unlocked')).toBeOnTheScreen();
+    });
+
+    test('stays closed when the confirmation is canceled', async () => {
+        const server = await renderPanel([buildGarageDoor('closed')]);
+        await pressButton('Garage, Closed');
+        await pressButton('Cancel');
+        expect(server.listCommands()).toEqual([]);
+    });
+
+    test('stays closed when the connection drops during the confirmation', async () => {
+        const server = await renderPanel([buildGarageDoor('closed')]);
+        await pressButton('Garage, Closed');
+        await server.setOnline(false);
+        await pressButton('Open');
+        expect(server.listCommands()).toEqual([]);
+    });
+
+    test.each([
+        ['unknown', 'Check lock'],
+        ['not fully locked', 'Jammed'],
+    ])('never reads "Locked" when the hub answers lock with "%s"', async (value, expectedText) => {
+        const server = await renderPanel([buildLock('unlocked')]);
+        await pressButton('Front door, Unlocked');
+        expect(getButton('Front door, Locking…')).toBeOnTheScreen();
+
+        await server.sendValues('front-door', { lock: value });
+        expect(getButton(`Front door, ${expectedText}`)).toBeOnTheScreen();
+    });
+});
+
+describe('a thermostat tile', () => {
+    test('sends one command with the final value for eight taps in 2 s', async () => {
+        const server = await renderPanel([withTile(buildThermostat(), { w: 2, h: 2 })]);
+        for (let count = 0; count < 8; count += 1) {
+            await pressButton('Raise Thermostat');
+            await advanceTime(200);
+        }
+        expect(screen.getByText('25°')).toBeOnTheScreen();
+
+        await advanceTime(1_000);
+        expect(server.listCommands()).toEqual([['setHeatingSetpoint', 25]]);
+    });
+});
+
+describe('scene and panel link tiles', () => {
+    test('a scene tile runs its scene', async () => {
+        const route = 'POST /scenes/:id/execute';
+        const server = await renderPanel([{ tile: { id: 'tile-1', kind: 'scene', sceneId: 'scene-1' } }], {
+            scenes: [{ id: 'scene-1', name: 'Good night', isRemoved: false }],
+        });
+        server.api.setRoutes({ [route]: { result: 'ok' } });
+        await pressButton('Good night, Scene');
+
+        expect(server.api.getRequests(route)).toMatchObject([
+            { params: { id: 'scene-1' }, body: { tileId: 'tile-1' } },
+        ]);
+        expect(screen.getByText('Scene started')).toBeOnTheScreen();
+    });
+
+    test('a panel link opens its panel on a single stream', async () => {
+        const server = await renderPanel([
+            {
+                tile: {
+                    id: 'tile-1',
+                    kind: 'panelLink',
+                    targetPanelId: 'panel-2',
+                    targetPanelName: 'Upstairs',
+                },
+            },
+        ]);
+        server.snapshot = {
+            ...server.snapshot,
+            panel: { ...server.snapshot.panel, id: 'panel-2', name: 'Upstairs' },
+        };
+        await pressButton('Upstairs, Open panel');
+
+        expect(await screen.findByRole('heading', { name: 'Upstairs' })).toBeOnTheScreen();
+        expect(server.stream.getOpenCount()).toBe(1);
+    });
+});

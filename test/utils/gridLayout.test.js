@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { RANGES } from '../../constants/limits';
+import { arrangeTiles, getGridMetrics, getTileFrame } from '../../utils/gridLayout';
+import { isOverlapping, packTiles, sortByPosition } from '../../utils/gridPacking';
+
+const span = fc.integer(RANGES.tileSpan);
+const panels = fc.record({
+    columns: fc.integer(RANGES.columns),
+    tileSizePx: fc.integer(RANGES.tileSizePx),
+    spacerPx: fc.integer(RANGES.spacerPx),
+});
+
+function checkLayouts(assertLayout) {
+    const property = fc.property(
+        panels,
+        fc.array(fc.record({ w: span, h: span }), { maxLength: 20 }),
+        fc.integer({ min: 280, max: 2000 }),
+        (panel, sizes, width) => {
+            const storedTiles = packTiles(
+                sizes.map((size, id) => ({ id, ...size })),
+                panel.columns,
+            ).map(Object.freeze);
+            const metrics = getGridMetrics(panel, width);
+            const tiles = arrangeTiles(storedTiles, panel.columns, metrics.columnCount);
+            assertLayout({
+                width,
+                storedTiles,
+                tiles,
+                frames: tiles.map((tile) => getTileFrame(tile, metrics)),
+            });
+        },
+    );
+    fc.assert(property, { seed: 1, numRuns: 200 });
+}
+
+describe('grid layout', () => {
+    test('no tile extends past the available width', () => {
+        checkLayouts(({ width, frames }) =>
+            expect(frames.filter((frame) => frame.left + frame.width > width)).toEqual([]),
+        );
+    });
+
+    test('no two tiles overlap', () => {
+        checkLayouts(({ frames }) => {
+            const areas = frames.map(({ left, top, width, height }) => ({
+                x: left,
+                y: top,
+                w: width,
+                h: height,
+            }));
+            expect(areas.filter((a) => areas.some((b) => a !== b && isOverlapping(a, b)))).toEqual([]);
+        });
+    });
+
+    test('every tile is kept, in the order of y, then x', () => {
+        const listIds = (tiles) => sortByPosition(tiles).map(({ id }) => id);
+        checkLayouts(({ storedTiles, tiles }) => expect(listIds(tiles)).toEqual(listIds(storedTiles)));
+    });
+
+    test('a grid that fits keeps its stored positions', () => {
+        const tiles = [{ kind: 'clock', x: 3, y: 2, w: 1, h: 1 }];
+        expect(arrangeTiles(tiles, 4, 4)).toEqual(tiles);
+    });
+
+    test.each([
+        [1240, 8],
+        [350, 3],
+    ])('an 8-column panel in %i px has %i columns', (width, expectedCount) => {
+        expect(getGridMetrics({ columns: 8, tileSizePx: 140, spacerPx: 10 }, width).columnCount).toBe(
+            expectedCount,
+        );
+    });
+});
