@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ServerOff from 'lucide-react-native/icons/server-off';
@@ -9,6 +10,10 @@ import { navigateToTab } from '../../services/navigation';
 import { usePanelStore } from '../../stores/panelStore';
 import { getStatusColor } from '../../utils/palette';
 import Banner from '../Banner';
+
+function openCheckout() {
+    router.navigate(`/locations/${usePanelStore.getState().location.id}/checkout`);
+}
 
 // `connecting` has no banner: it usually ends within a second, and a banner would shift the tiles.
 const BANNERS = {
@@ -27,13 +32,13 @@ const BANNERS = {
         icon: Hourglass,
         status: 'warning',
         message: 'License needed',
-        ownerActionLabel: 'Buy license',
+        ownerAction: { label: 'Buy license', onPress: openCheckout },
     },
     unauthorized: {
         icon: Unplug,
         status: 'alert',
         message: 'SmartThings connection lost',
-        ownerActionLabel: 'Reconnect',
+        ownerAction: { label: 'Reconnect', onPress: () => navigateToTab('/locations') },
     },
 };
 
@@ -41,16 +46,13 @@ export default function StaleBanner({ palette, staleReason }) {
     const isOwner = usePanelStore((state) => state.role === 'owner');
     if (!BANNERS[staleReason]) return null;
 
-    const { icon, status, message, ownerActionLabel } = BANNERS[staleReason];
+    const { icon, status, message, ownerAction } = BANNERS[staleReason];
     return (
         <Banner
             icon={icon}
             color={getStatusColor(palette, status)}
-            message={ownerActionLabel && !isOwner ? `${message} — let the owner know` : message}
-            action={
-                isOwner &&
-                ownerActionLabel && { label: ownerActionLabel, onPress: () => navigateToTab('/locations') }
-            }
+            message={ownerAction && !isOwner ? `${message} — let the owner know` : message}
+            action={isOwner && ownerAction}
             style={styles.banner}
         />
     );
