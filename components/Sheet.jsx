@@ -11,14 +11,17 @@ import SheetContent from './SheetContent';
 
 const DIALOG_TRAVEL_PX = 24;
 
-/** A bottom sheet, or a centered dialog on wide screens. It is open while mounted. */
-export default function Sheet({ isTall = false, onClose, ...contentProps }) {
+/**
+ * A bottom sheet, or a centered dialog on wide screens. It is open while mounted.
+ * `revealsScreen` keeps the screen behind it visible, for a live preview.
+ */
+export default function Sheet({ isTall = false, revealsScreen = false, onClose, ...contentProps }) {
     const { height, isWide } = useFormFactor();
     const insets = useSafeAreaInsets();
     const { progress, dragOffset, dragGesture, dismiss } = useSheetTransition(onClose);
     const travelPx = isWide ? DIALOG_TRAVEL_PX : height;
 
-    const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+    const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() * (revealsScreen ? 0.15 : 1) }));
     const transitionStyle = useAnimatedStyle(() => ({
         opacity: isWide ? progress.get() : 1,
         transform: [{ translateY: (1 - progress.get()) * travelPx + dragOffset.get() }],
@@ -38,6 +41,7 @@ export default function Sheet({ isTall = false, onClose, ...contentProps }) {
                         styles.frame,
                         isWide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom + 16 }],
                         isTall && styles.frameTall,
+                        revealsScreen && !isWide && { maxHeight: height * 0.6 },
                         transitionStyle,
                     ]}
                 >

@@ -64,13 +64,15 @@ export const RADII = { control: 12, row: 14, card: 20, sheet: 28, capsule: 999 }
 
 export const SPACING = { gap: 10, gutter: 20 };
 
-export const MAX_WIDTHS_PX = { dialog: 360, form: 420, sheet: 480, page: 680 };
+export const MAX_WIDTHS_PX = { dialog: 360, form: 420, sheet: 480, page: 680, widePage: 1280 };
 
 export const DURATIONS_MS = { short: 150, medium: 220, long: 300 };
 
 export const TOUCH_TARGET_PX = 44;
 
 export const TAB_BAR_CLEARANCE_PX = 108;
+
+export const SIDEBAR_WIDTH_PX = 92;
 
 /** The palette of a panel whose snapshot has not loaded. Equal to the server's default theme. */
 export const DEFAULT_THEME = {

@@ -10,3 +10,12 @@ export const useConfirmationStore = createPromptStore();
 export function confirmAction(options) {
     return useConfirmationStore.getState().open(options);
 }
+
+export function confirmDiscard() {
+    return confirmAction({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+    });
+}

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS } from '../../constants/tokens';
+import { COLORS, SIDEBAR_WIDTH_PX } from '../../constants/tokens';
 import Logo from '../Logo';
 import TabButton from './TabButton';
 import { TABS } from './tabs';
@@ -30,6 +30,6 @@ export default function Sidebar() {
 
 const styles = StyleSheet.create({
     sidebar: { borderRightWidth: 1, borderRightColor: COLORS.fill, backgroundColor: COLORS.sidebar },
-    items: { alignItems: 'center', gap: 8, padding: 8 },
-    logo: { paddingTop: 22, paddingBottom: 26 },
+    items: { width: SIDEBAR_WIDTH_PX, gap: 8, padding: 8 },
+    logo: { alignItems: 'center', paddingTop: 22, paddingBottom: 26 },
 });

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
         borderRadius: 2,
         backgroundColor: COLORS.textAccent,
     },
-    sidebarItem: { width: 76, alignItems: 'center', gap: 4, paddingVertical: 13, borderRadius: 18 },
+    sidebarItem: { alignItems: 'center', gap: 4, paddingVertical: 13, borderRadius: 18 },
     sidebarItemSelected: { backgroundColor: COLORS.accentSoft },
     label: { fontSize: 12 },
 });

@@ -7,6 +7,18 @@ configure({ asyncUtilTimeout: 3000 });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The library's mock omits useFrameCallback, and returns a new shared value on each render. The patch
+// targets the mock module, because expo-router's testing library installs that module again.
+jest.mock('react-native-reanimated/mock', () => {
+    const { useState } = require('react');
+    const mock = jest.requireActual('react-native-reanimated/mock');
+    return {
+        ...mock,
+        __esModule: true,
+        useFrameCallback: () => ({ setActive() {} }),
+        useSharedValue: (value) => useState(mock.useSharedValue(value))[0],
+    };
+});
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/tokens';
+import AppText from '../AppText';
+import ConnectorChip from './ConnectorChip';
+import ConsentButton from './ConsentButton';
+
+const STATE_EXPLANATIONS = {
+    expired: 'Its panels are view-only and no longer update.',
+    unauthorized: 'SmartThings needs your permission again. Your panels are kept.',
+};
+const HUB_OUTAGE_EXPLANATION = "SmartThings isn't responding, so states may be out of date.";
+
+/** The connector's chip, with the action and the explanation that its state calls for. */
+export default function ConnectorStatus({ location }) {
+    const { id, connectorState, isHubReachable } = location;
+    const explanation = STATE_EXPLANATIONS[connectorState] ?? (!isHubReachable && HUB_OUTAGE_EXPLANATION);
+    return (
+        <View style={styles.status}>
+            <View style={styles.row}>
+                <ConnectorChip location={location} />
+                {connectorState === 'unauthorized' && (
+                    <ConsentButton label="Reconnect" size="small" locationId={id} />
+                )}
+            </View>
+            {explanation && <AppText variant="caption">{explanation}</AppText>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    status: { gap: SPACING.gap },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: SPACING.gap,
+    },
+});

@@ -1,0 +1,106 @@
+import { router, useIsFocused } from 'expo-router';
+import Plug from 'lucide-react-native/icons/plug';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_WIDTHS_PX, SPACING } from '../../constants/tokens';
+import { useDevices } from '../../hooks/useDevices';
+import { groupDevicesByRoom, searchDevices } from '../../utils/deviceRooms';
+import { formatCount } from '../../utils/text';
+import Button from '../Button';
+import Card from '../Card';
+import EmptyState from '../EmptyState';
+import PullToRefresh from '../PullToRefresh';
+import QueryPlaceholder from '../QueryPlaceholder';
+import SearchField from '../SearchField';
+import SectionLabel from '../SectionLabel';
+import StaleDataBanner from '../StaleDataBanner';
+import ConnectorStatus from './ConnectorStatus';
+import LocationDeviceRow from './LocationDeviceRow';
+
+const REFETCH_INTERVAL_MS = 15_000;
+
+function renderDevice({ item, index, section }) {
+    return (
+        <LocationDeviceRow device={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
+    );
+}
+
+function renderRoomLabel({ section }) {
+    return <SectionLabel style={styles.roomLabel}>{section.title}</SectionLabel>;
+}
+
+function EmptyList({ query }) {
+    if (!query.data) return <QueryPlaceholder query={query} rowHeights={[46, 200, 134]} />;
+    if (query.data.length > 0)
+        return <EmptyState icon={SearchX} title="No matches" message="Try a device name or a room." />;
+    return (
+        <EmptyState
+            icon={Plug}
+            title="No devices yet"
+            message="Devices that you add in the SmartThings app show up here."
+        />
+    );
+}
+
+export default function LocationDeviceList({ location }) {
+    const devicesQuery = useDevices(location.id, {
+        refetchInterval: REFETCH_INTERVAL_MS,
+        subscribed: useIsFocused(),
+    });
+    const { data: devices = [] } = devicesQuery;
+    const [searchText, setSearchText] = useState('');
+    const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
+
+    return (
+        <SectionList
+            sections={groupDevicesByRoom(searchDevices(devices, searchText))}
+            renderItem={renderDevice}
+            renderSectionHeader={renderRoomLabel}
+            stickySectionHeadersEnabled={false}
+            initialNumToRender={20}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+            refreshControl={<PullToRefresh onRefresh={devicesQuery.refetch} />}
+            ListEmptyComponent={<EmptyList query={devicesQuery} />}
+            ListHeaderComponent={
+                <View style={styles.header}>
+                    <StaleDataBanner query={devicesQuery} />
+                    <Card style={styles.summary}>
+                        <ConnectorStatus location={location} />
+                        {location.panelCount === 0 && (
+                            <Button
+                                label="Create first panel"
+                                icon={Plus}
+                                onPress={() => router.navigate(`/panels/new?locationId=${location.id}`)}
+                            />
+                        )}
+                    </Card>
+                    {devices.length > 0 && (
+                        <SearchField
+                            value={searchText}
+                            onChangeText={setSearchText}
+                            placeholder={`Search ${formatCount(devices.length, 'device')}`}
+                        />
+                    )}
+                </View>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {
+        flexGrow: 1,
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: MAX_WIDTHS_PX.page,
+        paddingHorizontal: SPACING.gutter,
+    },
+    header: { gap: 12, marginBottom: SPACING.gap },
+    summary: { gap: 14 },
+    roomLabel: { paddingTop: 18, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,3 @@
+export { default as LinkLocationScreen } from './LinkLocationScreen';
+export { default as LocationScreen } from './LocationScreen';
+export { default as LocationsScreen } from './LocationsScreen';

@@ -1,0 +1,2 @@
+export { default as NewPanelScreen } from './NewPanelScreen';
+export { default as PanelSheets } from './PanelSheets';

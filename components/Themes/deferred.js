@@ -1,0 +1,2 @@
+export { default as ThemeEditorScreen } from './ThemeEditorScreen';
+export { default as ThemesScreen } from './ThemesScreen';
