@@ -15,6 +15,7 @@ export default function CodeInput({
     disabled = false,
     onChangeText,
     onFilled,
+    onSubmitEditing,
     ref,
 }) {
     const otpRef = useRef(null);
@@ -40,6 +41,7 @@ export default function CodeInput({
                 textInputProps={{
                     'aria-label': label,
                     keyboardAppearance: 'dark',
+                    onSubmitEditing,
                     // The library would truncate and reject a pasted "123 456".
                     maxLength: undefined,
                     onChangeText: (text) => otpRef.current.setValue(text.replace(/\D/g, '')),
