@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { hasEveryWord, normalizeSearchText } from './search';
 
 /** Returns list sections in alphabetical order. Devices without a room come last. */
 export function groupDevicesByRoom(devices) {
@@ -10,8 +11,8 @@ export function groupDevicesByRoom(devices) {
 }
 
 export function searchDevices(devices, searchText) {
-    const terms = searchText.toLowerCase().split(/\s+/);
+    const query = normalizeSearchText(searchText);
     return devices.filter(({ label, roomName = '' }) =>
-        terms.every((term) => `${label} ${roomName}`.toLowerCase().includes(term)),
+        hasEveryWord(normalizeSearchText(`${label} ${roomName}`), query),
     );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, DEFAULT_THEME, RADII } from '../../constants/tokens';
 import { createPalette, getTileColors } from '../../utils/palette';
 import { describeTileOption, joinStateText } from '../../utils/tiles/describeTile';
-import IconDisc from '../IconDisc';
 import ListRow from '../ListRow';
 import TileIcon from '../Tiles/TileIcon';
 
@@ -19,11 +18,7 @@ function LocationDeviceRow({ device, isFirst, isLast }) {
                 accessible
                 title={device.label}
                 subtitle={joinStateText(stateText, !device.supported && 'Limited control')}
-                leading={
-                    <IconDisc backgroundColor={disc}>
-                        <TileIcon iconId={iconId} size={20} color={glyph} />
-                    </IconDisc>
-                }
+                leading={<TileIcon iconId={iconId} size={40} color={glyph} discColor={disc} />}
                 style={!isFirst && styles.divider}
             />
         </View>

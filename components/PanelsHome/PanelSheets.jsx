@@ -6,7 +6,8 @@ import PanelOrderSheet from './PanelOrderSheet';
 /** The menu of a panel card, and the sheets that it leads to. `sheet.type` selects one. */
 export default function PanelSheets({ sheet: { type, panel }, panels, onChange, onClose }) {
     const siblingPanels = panels.filter(({ locationId }) => locationId === panel.locationId);
-    if (type === 'reorder') return <PanelOrderSheet panels={siblingPanels} onClose={onClose} />;
+    if (type === 'reorder')
+        return <PanelOrderSheet locationName={panel.locationName} panels={siblingPanels} onClose={onClose} />;
     if (type === 'rename') {
         return (
             <RenameSheet

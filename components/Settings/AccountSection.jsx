@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../constants/tokens';
+import { COLORS } from '../../constants/tokens';
 import { confirmAction } from '../../stores/confirmation';
 import { signOut, useSessionStore } from '../../stores/session';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
-import SectionLabel from '../SectionLabel';
+import Section from '../Section';
 
 export default function AccountSection() {
     const email = useSessionStore((state) => state.user?.email);
@@ -24,8 +23,7 @@ export default function AccountSection() {
     }
 
     return (
-        <View style={styles.section}>
-            <SectionLabel>Account</SectionLabel>
+        <Section title="Account">
             <RowGroup>
                 <ListRow icon={Mail} title={email} subtitle="Sign-in codes go to this address" />
                 <ListRow
@@ -36,10 +34,6 @@ export default function AccountSection() {
                     onPress={handleSignOut}
                 />
             </RowGroup>
-        </View>
+        </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    section: { gap: SPACING.gap },
-});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { THEME_COLOR_LABELS } from '../../constants/themeColors';
 import { SPACING } from '../../constants/tokens';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useThemeForm } from '../../hooks/useThemeForm';
@@ -7,7 +8,9 @@ import Button from '../Button';
 import DetailScreen from '../DetailScreen';
 import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
-import PaletteFields from './PaletteFields';
+import RowGroup from '../RowGroup';
+import Section from '../Section';
+import ColorRow from './ColorRow';
 import ThemePanelsField from './ThemePanelsField';
 import ThemePreview from './ThemePreview';
 
@@ -50,7 +53,19 @@ export default function ThemeForm({ theme, isDefault, panels }) {
                                 theme.isBuiltIn && 'Changes to a built-in theme are saved as your own copy.'
                             }
                         />
-                        <PaletteFields control={control} colors={previewColors} />
+                        <Section title="Palette">
+                            <RowGroup>
+                                {Object.entries(THEME_COLOR_LABELS).map(([name, label]) => (
+                                    <ColorRow
+                                        key={name}
+                                        control={control}
+                                        name={name}
+                                        label={label}
+                                        color={previewColors[name]}
+                                    />
+                                ))}
+                            </RowGroup>
+                        </Section>
                         {panels.length > 0 && (
                             <ThemePanelsField
                                 control={control}
