@@ -23,7 +23,6 @@ sql:
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: jsonb, go_type: encoding/json.RawMessage }
-          - { column: devices.health, go_type: tilelight/server/api.DeviceHealth }
           - { column: locations.temperature_scale, go_type: tilelight/server/api.TemperatureScale }
           - { column: command_logs.result, go_type: tilelight/server/api.CommandResult }
           - { column: tiles.kind, go_type: tilelight/server/api.TileKind }

@@ -594,6 +594,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: downloadMedia
+      x-allow-paired: true
       summary: Download an asset that the caller owns or can see on a panel.
       responses:
         '200':

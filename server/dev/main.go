@@ -1,5 +1,5 @@
 // Command dev runs the server for `npm run dev` and the browser tests. It creates and migrates its own
-// database, and injects an adjustable clock.
+// database, and injects an adjustable clock and the fake receipt verifiers.
 package main
 
 import (
@@ -44,6 +44,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer dependencies.Close()
+	dependencies.Verifiers = newFakeVerifiers()
 	instance, err := app.New(dependencies)
 	if err != nil {
 		return err

@@ -22,12 +22,14 @@ const usage = `Usage: tilelight COMMAND
 Commands:
   serve          serve the API and the web app, and run background jobs
   migrate        apply pending database migrations
+  grant-license  add paid time to a location without a store; see grant-license --help
 
 Settings are environment variables; docs/deployment.md lists them.`
 
 var commands = map[string]func(ctx context.Context, args []string) error{
-	"serve":   runServe,
-	"migrate": runMigrate,
+	"serve":         runServe,
+	"migrate":       runMigrate,
+	"grant-license": runGrantLicense,
 }
 
 func main() {

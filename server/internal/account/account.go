@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"tilelight/server/api"
@@ -32,6 +33,8 @@ type Service struct {
 	Publisher *stream.Publisher
 	// MailLimitPerClient is the number of sign-in codes that one IP address can request in an hour.
 	MailLimitPerClient int
+	// DeleteLocations removes a user's locations and releases their hub authorizations.
+	DeleteLocations func(ctx context.Context, ownerID uuid.UUID) error
 }
 
 // RegisterJobs adds the service's timers to runner.
@@ -57,6 +60,30 @@ func (s *Service) UpdateUser(ctx context.Context, principal access.Principal, up
 		return api.User{}, fmt.Errorf("update user %s: %w", principal.UserID, err)
 	}
 	return toAPIUser(user), nil
+}
+
+// DeleteUser deletes the principal's account and all its data. It needs a recent sign-in, because a
+// kiosk can be signed in as the owner.
+func (s *Service) DeleteUser(ctx context.Context, principal access.Principal) error {
+	if err := principal.RequireRecentSignIn(s.Clock.Now()); err != nil {
+		return err
+	}
+	if err := s.DeleteLocations(ctx, principal.UserID); err != nil {
+		return fmt.Errorf("delete locations of user %s: %w", principal.UserID, err)
+	}
+	err := s.DB.RunInTx(ctx, func(queries *database.Queries) error {
+		email, err := queries.DeleteUser(ctx, principal.UserID)
+		if err != nil {
+			return err
+		}
+		// A pending invitation holds the address and no user_id, so it does not cascade.
+		return queries.DeleteSharesByInvitee(ctx, email)
+	})
+	if err != nil {
+		return fmt.Errorf("delete user %s: %w", principal.UserID, err)
+	}
+	s.Publisher.PublishAccessChange(ctx, principal.UserID)
+	return nil
 }
 
 func (s *Service) deleteExpired(ctx context.Context) error {

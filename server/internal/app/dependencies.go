@@ -12,21 +12,33 @@ import (
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/hub"
 	"tilelight/server/internal/hub/smartthings"
+	"tilelight/server/internal/license"
 	"tilelight/server/internal/mail"
+	"tilelight/server/internal/media"
 )
 
 // Dependencies holds everything outside the process that an instance uses.
 type Dependencies struct {
-	Config config.Config
-	Clock  clockwork.Clock
-	DB     *database.DB
-	Redis  *redis.Client
-	Mailer mail.Sender
-	Hub    hub.Client
+	Config     config.Config
+	Clock      clockwork.Clock
+	DB         *database.DB
+	Redis      *redis.Client
+	Mailer     mail.Sender
+	Hub        hub.Client
+	MediaStore media.Store
+	Verifiers  license.Verifiers
 }
 
 // OpenDependencies connects to the real services that settings name. The caller closes the result.
 func OpenDependencies(ctx context.Context, settings config.Config, clock clockwork.Clock) (Dependencies, error) {
+	mediaStore, err := media.NewStore(settings.Media)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	verifiers, err := license.NewVerifiers(settings.License, clock)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	redisClient, err := NewRedisClient(settings.RedisURL)
 	if err != nil {
 		return Dependencies{}, err
@@ -36,12 +48,14 @@ func OpenDependencies(ctx context.Context, settings config.Config, clock clockwo
 		return Dependencies{}, err
 	}
 	return Dependencies{
-		Config: settings,
-		Clock:  clock,
-		DB:     db,
-		Redis:  redisClient,
-		Mailer: mail.SMTPSender{Config: settings.Mail},
-		Hub:    newSmartThingsClient(settings, clock),
+		Config:     settings,
+		Clock:      clock,
+		DB:         db,
+		Redis:      redisClient,
+		Mailer:     mail.SMTPSender{Config: settings.Mail},
+		Hub:        newSmartThingsClient(settings, clock),
+		MediaStore: mediaStore,
+		Verifiers:  verifiers,
 	}, nil
 }
 

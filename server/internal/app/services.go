@@ -3,8 +3,13 @@ package app
 import (
 	"tilelight/server/internal/access"
 	"tilelight/server/internal/account"
+	"tilelight/server/internal/device"
 	"tilelight/server/internal/httpapi"
+	"tilelight/server/internal/hub/gateway"
 	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/license"
+	"tilelight/server/internal/location"
+	"tilelight/server/internal/media"
 	"tilelight/server/internal/panel"
 	"tilelight/server/internal/ratelimit"
 	"tilelight/server/internal/secret"
@@ -20,10 +25,30 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 	limiter := &ratelimit.Limiter{DB: db, Clock: clock}
 	publisher := &stream.Publisher{Redis: dependencies.Redis}
 	accessService := &access.Service{DB: db, Clock: clock}
+	hubGateway := &gateway.Service{
+		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Hub: dependencies.Hub, Jobs: runner,
+	}
 
+	locations := &location.Service{
+		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher, Access: accessService,
+		Hub: dependencies.Hub, Gateway: hubGateway, AppOrigins: settings.AppOrigins(),
+	}
 	accounts := &account.Service{
 		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher,
 		Mailer: dependencies.Mailer, MailLimitPerClient: settings.MailLimitPerClient,
+		DeleteLocations: locations.DeleteAllLocations,
+	}
+	devices := &device.Service{
+		DB: db, Clock: clock, Limiter: limiter, Publisher: publisher, Access: accessService,
+		Hub: dependencies.Hub, Gateway: hubGateway,
+	}
+	licenses := &license.Service{
+		DB: db, Clock: clock, Limiter: limiter, Publisher: publisher, Jobs: runner, Mailer: dependencies.Mailer,
+		Verifiers: dependencies.Verifiers, AppURL: settings.AppURL, EnqueueSync: hubGateway.RequestSync,
+	}
+	mediaService := &media.Service{
+		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher,
+		Store: dependencies.MediaStore, Transcoder: media.NewTranscoder(),
 	}
 	panels := &panel.Service{
 		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Access: accessService,
@@ -36,14 +61,23 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 	}
 
 	accounts.RegisterJobs(runner)
+	hubGateway.RegisterJobs(runner)
 	panels.RegisterJobs(runner)
+	locations.RegisterJobs(runner)
+	devices.RegisterJobs(runner)
+	licenses.RegisterJobs(runner)
+	mediaService.RegisterJobs(runner)
 	shares.RegisterJobs(runner)
 
 	return httpapi.Services{
-		Accounts: accounts,
-		Panels:   panels,
-		Themes:   themes,
-		Streams:  streams,
-		Shares:   shares,
+		Accounts:  accounts,
+		Panels:    panels,
+		Themes:    themes,
+		Streams:   streams,
+		Locations: locations,
+		Devices:   devices,
+		Licenses:  licenses,
+		Media:     mediaService,
+		Shares:    shares,
 	}
 }

@@ -33,6 +33,8 @@ type Config struct {
 	MailLimitPerClient int        `env:"MAIL_LIMIT_PER_CLIENT" envDefault:"30"`
 
 	Mail        Mail
+	Media       Media
+	License     License
 	SmartThings SmartThings `envPrefix:"SMARTTHINGS_"`
 }
 

@@ -65,3 +65,7 @@ func (h *handlers) UpdateCurrentUser(c *gin.Context) {
 	user, err := h.Accounts.UpdateUser(c.Request.Context(), getPrincipal(c), request)
 	respond(c, http.StatusOK, user, err)
 }
+
+func (h *handlers) DeleteCurrentUser(c *gin.Context) {
+	respondNoContent(c, h.Accounts.DeleteUser(c.Request.Context(), getPrincipal(c)))
+}

@@ -12,6 +12,10 @@ import (
 	"tilelight/server/api"
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/device"
+	"tilelight/server/internal/license"
+	"tilelight/server/internal/location"
+	"tilelight/server/internal/media"
 	"tilelight/server/internal/panel"
 	"tilelight/server/internal/share"
 	"tilelight/server/internal/stream"
@@ -20,11 +24,15 @@ import (
 
 // Services holds the rules that the handlers call.
 type Services struct {
-	Accounts *account.Service
-	Shares   *share.Service
-	Panels   *panel.Service
-	Themes   *theme.Service
-	Streams  *stream.Broker
+	Accounts  *account.Service
+	Shares    *share.Service
+	Panels    *panel.Service
+	Themes    *theme.Service
+	Streams   *stream.Broker
+	Locations *location.Service
+	Devices   *device.Service
+	Licenses  *license.Service
+	Media     *media.Service
 }
 
 // handlers implements ServerInterface.

@@ -38,6 +38,7 @@ func NewRouter(services Services, options Options) (http.Handler, error) {
 		return nil, fmt.Errorf("load OpenAPI file: %w", err)
 	}
 	router := gin.New()
+	router.MaxMultipartMemory = 1 << 20 // Larger uploads are buffered in a temporary file.
 	if err := router.SetTrustedProxies(options.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}

@@ -16,6 +16,7 @@ import (
 	"tilelight/server/internal/config"
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/hub/hubtest"
+	"tilelight/server/internal/media"
 )
 
 // AppURL is the configured origin of both the API and the web app.
@@ -58,6 +59,8 @@ func New(t testing.TB, options ...Option) *Server {
 		Mailbox: &Mailbox{},
 	}
 	server.Hub = hubtest.NewHub(server.Clock)
+	mediaStore, err := media.NewStore(config.Media{Directory: t.TempDir()})
+	require.NoError(t, err)
 	server.dependencies = app.Dependencies{
 		Config: config.Config{
 			PublicURL:          AppURL,
@@ -67,9 +70,10 @@ func New(t testing.TB, options ...Option) *Server {
 			SecretKey:          "0123456789abcdef0123456789abcdef",
 			MailLimitPerClient: 1000,
 		},
-		Clock:  server.Clock,
-		Mailer: server.Mailbox,
-		Hub:    server.Hub,
+		Clock:      server.Clock,
+		Mailer:     server.Mailbox,
+		Hub:        server.Hub,
+		MediaStore: mediaStore,
 	}
 	for _, option := range options {
 		option(&server.dependencies)

@@ -48,3 +48,6 @@ DELETE FROM sessions WHERE id = @id AND user_id = @user_id;
 
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE expires_at <= @now;
+
+-- name: DeleteUser :one
+DELETE FROM users WHERE id = @id RETURNING email;
