@@ -1,9 +1,9 @@
 import { useEditorPinStore } from '../../stores/editorStore';
+import { requestVerification } from '../../stores/verification';
 import PinSheet from '../Pin/PinSheet';
 import AddTilesSheet from './AddTiles/AddTilesSheet';
 import PanelSettingsSheet from './Settings/PanelSettingsSheet';
 import TileSettingsSheet from './Settings/TileSettingsSheet';
-import { requestVerification } from '../../stores/verification';
 
 export default function EditorSheets({ editor, interaction, theme, isDocked }) {
     const { draft, actions } = editor;
@@ -37,8 +37,7 @@ export default function EditorSheets({ editor, interaction, theme, isDocked }) {
             {pinPrompt && (
                 <PinSheet
                     tile={pinPrompt.tile}
-                    title="Enter this tile's PIN"
-                    actionLabel="Continue"
+                    title="This tile has a PIN"
                     onGranted={() => closePinPrompt(true)}
                     onForgotPin={handleForgotPin}
                     onClose={() => closePinPrompt(false)}

@@ -5,7 +5,7 @@ import { SPECTRUM_GRADIENT, TILE_SWATCHES } from '../../../constants/swatches';
 import { COLORS, RADII } from '../../../constants/tokens';
 import ColorPickerSheet from '../../ColorPicker/ColorPickerSheet';
 import Touchable from '../../Touchable';
-import Section from './Section';
+import Section from '../../Section';
 
 function Swatch({ label, isSelected, onPress, children }) {
     return (

@@ -6,7 +6,7 @@ import Button from '../../Button';
 import IconOption from '../../IconPicker/IconOption';
 import IconPicker from '../../IconPicker/IconPicker';
 import Sheet from '../../Sheet';
-import Section from './Section';
+import Section from '../../Section';
 
 const VISIBLE_ICON_COUNT = 6;
 

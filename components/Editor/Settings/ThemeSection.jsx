@@ -5,7 +5,7 @@ import AppText from '../../AppText';
 import ErrorState from '../../ErrorState';
 import Skeleton from '../../Skeleton';
 import Touchable from '../../Touchable';
-import Section from './Section';
+import Section from '../../Section';
 
 const SAMPLE_FIELDS = ['tileOn', 'tileOff', 'tileOff', 'alert'];
 
