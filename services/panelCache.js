@@ -1,3 +1,4 @@
+import { omitMediaUrl } from '../utils/media/mediaSource';
 import { readJson, removeItem, writeJson } from './storage';
 
 function getStorageKey(panelId) {
@@ -10,7 +11,7 @@ export function readCachedSnapshot(panelId) {
 
 /** A media URL often holds a camera's password, and this storage is not encrypted. */
 export function writeCachedSnapshot(snapshot) {
-    const mediaSources = snapshot.mediaSources.map((source) => ({ ...source, url: undefined }));
+    const mediaSources = snapshot.mediaSources.map(omitMediaUrl);
     return writeJson(getStorageKey(snapshot.panel.id), { ...snapshot, mediaSources });
 }
 

@@ -1,3 +1,4 @@
+import { getRetryDelayMs } from '../utils/backoff';
 import { streamPanel } from './api/panelStream';
 import { getPanelSnapshot } from './api/snapshots';
 
@@ -6,16 +7,9 @@ const FIRST_EVENT_TIMEOUT_MS = 8_000;
 // Two heartbeat intervals, plus a margin.
 const HEARTBEAT_TIMEOUT_MS = 33_000;
 const WATCHDOG_INTERVAL_MS = 1_000;
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 // A malformed id in a link gets `invalidRequest`. A proxy's 404 has neither code.
 const NOT_FOUND_CODES = ['notFound', 'invalidRequest'];
-
-function getRetryDelayMs(failureCount) {
-    const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
-    return maxDelayMs * (0.5 + Math.random() / 2);
-}
 
 /**
  * Follows one panel over its stream. While the stream is down, polls and reconnects without limit.

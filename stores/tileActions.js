@@ -6,6 +6,7 @@ import { getCommandLabel, needsConfirmation } from '../utils/tiles/commandRules'
 import { confirmAction, useConfirmationStore } from './confirmation';
 import { createPromptStore } from './createPromptStore';
 import { sendCommand, sendDebouncedCommand, showCommandError } from './deviceCommands';
+import { useMediaViewerStore } from './mediaStore';
 import { usePanelStore } from './panelStore';
 import { hasPinGrant, requestPin, usePinPromptStore } from './pinStore';
 import { showToast } from './toast';
@@ -79,6 +80,12 @@ export async function openDeviceSheet(tile, label) {
     triggerHaptic('medium');
     if (await authorizeTile(tile, { label, actionLabel: 'Continue' })) {
         useDeviceSheetStore.getState().open({ tileId: tile.id });
+    }
+}
+
+export async function openMediaViewer(tile, label) {
+    if (await authorizeTile(tile, { label, actionLabel: 'Open' })) {
+        useMediaViewerStore.getState().open({ tileId: tile.id });
     }
 }
 

@@ -16,7 +16,7 @@ export default function AccessRemovedView() {
     return (
         <Screen>
             <EmptyState icon={EyeOff} title="Access removed" message={MESSAGES[removalReason]}>
-                <Button label="Back to panels" variant="secondary" onPress={() => navigateToTab('/')} />
+                <Button label="Back to panels" variant="secondary" onPress={() => navigateToTab('/panels')} />
             </EmptyState>
         </Screen>
     );

@@ -3,7 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useTileDescription } from '../../hooks/useTileDescription';
 import { useTileDevice } from '../../hooks/useTileDevice';
-import { authorizeTile, openDeviceSheet, runSceneTile, runTileCommand } from '../../stores/tileActions';
+import {
+    authorizeTile,
+    openDeviceSheet,
+    openMediaViewer,
+    runSceneTile,
+    runTileCommand,
+} from '../../stores/tileActions';
 import { getTileBox, hasDial } from '../../utils/tiles/tileLayout';
 import TileSurface from '../Tiles/TileSurface';
 import TileButton from './TileButton';
@@ -24,16 +30,25 @@ function getTileActions(tile, { label, tapCommand, isUnavailable }) {
             : { onTap: onLongPress, onLongPress };
     }
     if (isUnavailable) return null;
+    if (tile.kind === 'media') return { onTap: () => openMediaViewer(tile, label) };
     if (tile.kind === 'scene') return { onTap: () => runSceneTile(tile, label), sendsCommand: true };
     return tile.kind === 'panelLink' ? { onTap: () => openLinkedPanel(tile, label) } : null;
 }
 
 /** Subscribes to its own device, so that an event renders only the tiles that show it. */
-function LiveTile({ tile, scene, palette, fontScale, isReadOnly, isMotionReduced, ...frame }) {
+function LiveTile({ tile, scene, palette, fontScale, isReadOnly, isMotionReduced, isOffScreen, ...frame }) {
     const { device, isPending } = useTileDevice(tile);
     const description = useTileDescription(tile, { device, scene });
     const box = getTileBox(frame.width, frame.height, fontScale);
-    const surface = <TileSurface tile={tile} description={description} palette={palette} box={box} />;
+    const surface = (
+        <TileSurface
+            tile={tile}
+            description={description}
+            palette={palette}
+            box={box}
+            isOffScreen={isOffScreen}
+        />
+    );
     const style = { position: 'absolute', borderRadius: box.radius, ...frame };
 
     const actions = getTileActions(tile, description);

@@ -30,11 +30,10 @@ export default function PanelGrid({ palette }) {
     const rowHeight = metrics.cellHeight + metrics.gap;
     const screenRowCount = Math.ceil(height / rowHeight);
     // The first paint mounts as little as it can. Scrolling keeps a screen of rows ready on each side.
-    const overscanRowCount = topRowIndex === 0 ? 1 : screenRowCount;
-    const mountedTiles = arrangedTiles.filter(
-        ({ y, h }) =>
-            y + h > topRowIndex - overscanRowCount && y < topRowIndex + screenRowCount + overscanRowCount,
-    );
+    const overscanRowCount = topRowIndex === 0 ? 0 : screenRowCount;
+    const isNearScreen = ({ y, h }, rowMargin) =>
+        y + h > topRowIndex - rowMargin && y <= topRowIndex + screenRowCount + rowMargin;
+    const mountedTiles = arrangedTiles.filter((tile) => isNearScreen(tile, overscanRowCount));
 
     function handleScroll({ nativeEvent }) {
         setTopRowIndex(Math.max(0, Math.floor(nativeEvent.contentOffset.y / rowHeight)));
@@ -58,6 +57,8 @@ export default function PanelGrid({ palette }) {
                         fontScale={Math.min(RANGES.fontScale.max, panel.fontScale * systemFontScale)}
                         isReadOnly={isReadOnly}
                         isMotionReduced={isMotionReduced}
+                        // Only media tiles are told, so that scrolling renders no other tile.
+                        isOffScreen={tile.kind === 'media' && !isNearScreen(tile, 0)}
                         {...getTileFrame(tile, metrics)}
                     />
                 ))}

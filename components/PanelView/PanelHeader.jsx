@@ -29,7 +29,7 @@ export default function PanelHeader({ palette, staleReason }) {
         <ScreenHeader
             title={panel.name}
             subtitle={subtitle}
-            backHref="/"
+            backHref="/panels"
             color={palette.text}
             secondaryColor={palette.secondaryText}
             buttonColor={palette.control}

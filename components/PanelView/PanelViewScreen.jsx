@@ -16,7 +16,7 @@ export default function PanelViewScreen({ panelId }) {
     if (status === 'removed') return <AccessRemovedView />;
     return (
         <Screen>
-            <ScreenHeader title={status === 'failed' ? 'Panel' : 'Loading…'} backHref="/" />
+            <ScreenHeader title={status === 'failed' ? 'Panel' : 'Loading…'} backHref="/panels" />
             {status === 'failed' ? <ErrorState error={LOAD_ERROR} onRetry={retry} /> : <PanelSkeleton />}
         </Screen>
     );

@@ -6,14 +6,10 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/tokens';
-import { navigateToTab } from '../../services/navigation';
+import { useHubConsent } from '../../hooks/useHubConsent';
 import { usePanelStore } from '../../stores/panelStore';
 import { getStatusColor } from '../../utils/palette';
 import Banner from '../Banner';
-
-function openCheckout() {
-    router.navigate(`/locations/${usePanelStore.getState().location.id}/checkout`);
-}
 
 // `connecting` has no banner: it usually ends within a second, and a banner would shift the tiles.
 const BANNERS = {
@@ -28,25 +24,24 @@ const BANNERS = {
         status: 'warning',
         message: "SmartThings isn't responding — states may be out of date",
     },
-    expired: {
-        icon: Hourglass,
-        status: 'warning',
-        message: 'License needed',
-        ownerAction: { label: 'Buy license', onPress: openCheckout },
-    },
-    unauthorized: {
-        icon: Unplug,
-        status: 'alert',
-        message: 'SmartThings connection lost',
-        ownerAction: { label: 'Reconnect', onPress: () => navigateToTab('/locations') },
-    },
+    expired: { icon: Hourglass, status: 'warning', message: 'License needed' },
+    unauthorized: { icon: Unplug, status: 'alert', message: 'SmartThings connection lost' },
 };
 
 export default function StaleBanner({ palette, staleReason }) {
     const isOwner = usePanelStore((state) => state.role === 'owner');
+    const locationId = usePanelStore((state) => state.location?.id);
+    const { openConsent, isOpening } = useHubConsent(locationId);
     if (!BANNERS[staleReason]) return null;
 
-    const { icon, status, message, ownerAction } = BANNERS[staleReason];
+    const { icon, status, message } = BANNERS[staleReason];
+    const ownerAction = {
+        expired: {
+            label: 'Buy license',
+            onPress: () => router.navigate(`/locations/${locationId}/checkout`),
+        },
+        unauthorized: { label: 'Reconnect', onPress: openConsent, isLoading: isOpening },
+    }[staleReason];
     return (
         <Banner
             icon={icon}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getTileColors } from '../../utils/palette';
 import { hasDial } from '../../utils/tiles/tileLayout';
+import MediaContent from '../Media/MediaContent';
 import ClockContent from './ClockContent';
 import DialContent from './DialContent';
 import { getGradientStyle } from './getGradientStyle';
@@ -8,10 +9,10 @@ import StateContent from './StateContent';
 import TileIcon from './TileIcon';
 
 /** Tile kinds that draw something other than an icon, a label and a state. */
-const CONTENT_BY_KIND = { clock: ClockContent };
+const CONTENT_BY_KIND = { clock: ClockContent, media: MediaContent };
 
 /** The frame that all tiles share. `box` comes from `getTileBox`. */
-export default function TileSurface({ tile, description, palette, box }) {
+export default function TileSurface({ tile, description, palette, box, isOffScreen }) {
     const colors = getTileColors(palette, description.tone, tile.colorOverride, description.accent);
     const isDial = hasDial(description, box);
     const Content = CONTENT_BY_KIND[tile.kind] ?? (isDial ? DialContent : StateContent);
@@ -32,7 +33,13 @@ export default function TileSurface({ tile, description, palette, box }) {
                 colors.gradient && getGradientStyle(`linear-gradient(150deg, ${colors.gradient.join(', ')})`),
             ]}
         >
-            <Content tile={tile} description={description} box={box} colors={colors} />
+            <Content
+                tile={tile}
+                description={description}
+                box={box}
+                colors={colors}
+                isOffScreen={isOffScreen}
+            />
             {description.badgeIconId && !isDial && (
                 <View style={[styles.badge, { top: padding * 0.8, right: padding * 0.8 }]}>
                     <TileIcon
