@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../Chip';
-import Section from '../../Editor/Settings/Section';
 import FormField from '../../FormField';
+import Section from '../../Section';
 
 const PRESET_LABELS = {
     0: 'Never',

@@ -4,8 +4,8 @@ import { ERROR_MESSAGES } from '../../../utils/errorMessages';
 import { classifyMedia, FORMATS } from '../../../utils/media/formats';
 import AppText from '../../AppText';
 import Banner from '../../Banner';
-import Section from '../../Editor/Settings/Section';
 import FormField from '../../FormField';
+import Section from '../../Section';
 import SegmentedControl from '../../SegmentedControl';
 import MediaPreview from './MediaPreview';
 

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import AppText from '../../AppText';
 import Banner from '../../Banner';
-import Section from '../../Editor/Settings/Section';
+import Section from '../../Section';
 import SegmentedControl from '../../SegmentedControl';
 
 const OPTIONS = [

@@ -18,6 +18,8 @@ const (
 	gifExtensionIntroducer = 0x21
 	gifImageSeparator      = 0x2C
 	gifTrailer             = 0x3B
+	gifPlainTextLabel      = 0x01
+	gifApplicationLabel    = 0xFF
 )
 
 // transcodeGIF keeps every frame and its timing. It does not scale, since that would need new palettes.
@@ -54,10 +56,12 @@ func countGIFFrames(source io.Reader) (int64, error) {
 			frameCount++
 			reader.skipBytes(8) // Position and size.
 			reader.skipColorTable(reader.readByte())
-		case blockType != gifExtensionIntroducer:
+			reader.skipBytes(1) // LZW code size.
+		case blockType == gifExtensionIntroducer:
+			reader.skipExtensionHeader()
+		default:
 			return 0, fmt.Errorf("unknown GIF block type %#x", blockType)
 		}
-		reader.skipBytes(1) // An image's LZW code size, or an extension's label.
 		reader.skipSubBlocks()
 	}
 }
@@ -84,6 +88,16 @@ func (r *gifReader) skipBytes(count int) {
 func (r *gifReader) skipColorTable(flags byte) {
 	if flags&0x80 != 0 {
 		r.skipBytes(3 << (flags&0x07 + 1))
+	}
+}
+
+// skipExtensionHeader skips as many bytes as image/gif does, so both find the same frames in a malformed file.
+func (r *gifReader) skipExtensionHeader() {
+	switch r.readByte() {
+	case gifPlainTextLabel:
+		r.skipBytes(13)
+	case gifApplicationLabel:
+		r.skipBytes(int(r.readByte()))
 	}
 }
 
