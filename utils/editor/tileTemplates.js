@@ -2,12 +2,21 @@ import pick from 'lodash/pick';
 
 /* A template is a tile without an id or a position: what the add sheet lists. */
 
-const KEY_FIELDS = ['deviceId', 'component', 'capability', 'attribute', 'sceneId', 'targetPanelId'];
+const KEY_FIELDS = [
+    'deviceId',
+    'component',
+    'capability',
+    'attribute',
+    'sceneId',
+    'mediaId',
+    'targetPanelId',
+];
 const TARGET_FIELDS = [...KEY_FIELDS, 'controlType', 'commands', 'targetPanelName'];
 
 const DEFAULT_SIZES = {
     thermostat: { w: 2, h: 2 },
     airConditioner: { w: 2, h: 2 },
+    media: { w: 2, h: 2 },
     clock: { w: 2, h: 1 },
 };
 

@@ -1,10 +1,11 @@
 import xorWith from 'lodash/xorWith';
 import { useState } from 'react';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
-import { hasSameTarget } from '../../../utils/editor/tileTemplates';
+import { createTemplate, hasSameTarget } from '../../../utils/editor/tileTemplates';
 import { formatCount } from '../../../utils/text';
 import Banner from '../../Banner';
 import Button from '../../Button';
+import MediaTileForm from '../../Media/Form/MediaTileForm';
 import SegmentedControl from '../../SegmentedControl';
 import DockableSheet from '../DockableSheet';
 import DeviceOptions from './DeviceOptions';
@@ -14,6 +15,7 @@ import SceneOptions from './SceneOptions';
 const TABS = [
     { value: 'devices', label: 'Devices', Options: DeviceOptions },
     { value: 'scenes', label: 'Scenes', Options: SceneOptions },
+    { value: 'media', label: 'Media' },
     { value: 'more', label: 'More', Options: MoreOptions },
 ];
 
@@ -54,15 +56,19 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
     return (
         <DockableSheet
             title="Add tiles"
-            subtitle="Pick as many as you like"
+            subtitle={Options ? 'Pick as many as you like' : 'A camera, a radar or a photo'}
             isDocked={isDocked}
             isScrollable={false}
             isTall
-            footer={footer}
+            footer={Options && footer}
             onClose={onClose}
         >
             <SegmentedControl label="Kind of tile" options={TABS} value={tab} onChange={setTab} />
-            <Options panel={draft.panel} selection={selection} />
+            {Options ? (
+                <Options panel={draft.panel} selection={selection} />
+            ) : (
+                <MediaTileForm onSaved={(fields) => onAdd([...templates, createTemplate('media', fields)])} />
+            )}
         </DockableSheet>
     );
 }

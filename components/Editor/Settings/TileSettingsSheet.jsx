@@ -9,6 +9,7 @@ import { tileLabelSchema } from '../../../utils/editor/schemas';
 import { describeTile, joinStateText } from '../../../utils/tiles/describeTile';
 import Button from '../../Button';
 import ListRow from '../../ListRow';
+import MediaSourceRow from '../../Media/Form/MediaSourceRow';
 import RowGroup from '../../RowGroup';
 import Toggle from '../../Toggle';
 import DockableSheet from '../DockableSheet';
@@ -19,13 +20,21 @@ import NewPinSheet from './NewPinSheet';
 import StepperRow from './StepperRow';
 import TargetRow, { TARGET_KINDS } from './TargetRow';
 
+const SETTINGS_BY_KIND = {
+    device: ['label', 'icon', 'color', 'pin'],
+    scene: ['label', 'icon', 'color', 'pin'],
+    panelLink: ['label', 'icon', 'color'],
+    media: ['label', 'pin'],
+    clock: ['color'],
+    spacer: [],
+};
+
 export default function TileSettingsSheet({ tile, panel, theme, actions, isDocked, onCommand, onClose }) {
     const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
     const subject = useTileSubject(tile);
     const defaults = describeTile({ ...tile, label: '', iconId: '' }, subject);
-    const hasLabelAndIcon = !['spacer', 'clock'].includes(tile.kind);
+    const hasSetting = (name) => SETTINGS_BY_KIND[tile.kind].includes(name);
     const hasPin = Boolean(tile.pinLength);
-    const canHavePin = ['device', 'scene'].includes(tile.kind);
     const updateTile = (changes) => actions.updateTile(tile.id, changes);
 
     const footer = (
@@ -56,24 +65,24 @@ export default function TileSettingsSheet({ tile, panel, theme, actions, isDocke
             footer={footer}
             onClose={onClose}
         >
-            {hasLabelAndIcon && (
-                <>
-                    <AutosaveField
-                        name="label"
-                        label="Label"
-                        schema={tileLabelSchema}
-                        value={tile.label ?? ''}
-                        placeholder={defaults.label}
-                        onSave={(label) => updateTile({ label: label || null })}
-                    />
-                    <IconSection
-                        tile={tile}
-                        defaultIconId={defaults.iconId}
-                        onChange={(iconId) => updateTile({ iconId })}
-                    />
-                </>
+            {hasSetting('label') && (
+                <AutosaveField
+                    name="label"
+                    label="Label"
+                    schema={tileLabelSchema}
+                    value={tile.label ?? ''}
+                    placeholder={defaults.label}
+                    onSave={(label) => updateTile({ label: label || null })}
+                />
             )}
-            {tile.kind !== 'spacer' && (
+            {hasSetting('icon') && (
+                <IconSection
+                    tile={tile}
+                    defaultIconId={defaults.iconId}
+                    onChange={(iconId) => updateTile({ iconId })}
+                />
+            )}
+            {hasSetting('color') && (
                 <ColorSection
                     color={tile.colorOverride ?? null}
                     themeColor={theme.tileOn}
@@ -81,6 +90,7 @@ export default function TileSettingsSheet({ tile, panel, theme, actions, isDocke
                 />
             )}
             <RowGroup>
+                {tile.kind === 'media' && <MediaSourceRow tile={tile} onChange={updateTile} />}
                 <StepperRow
                     label="Width"
                     value={tile.w}
@@ -97,7 +107,7 @@ export default function TileSettingsSheet({ tile, panel, theme, actions, isDocke
                 {tile.kind in TARGET_KINDS && (
                     <TargetRow tile={tile} subject={subject} panel={panel} onChange={updateTile} />
                 )}
-                {canHavePin && (
+                {hasSetting('pin') && (
                     <ListRow
                         title="Require PIN"
                         trailing={
