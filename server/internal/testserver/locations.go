@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"net/url"
 	"slices"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -61,6 +62,16 @@ func (s *Server) CompleteConsent(state, parameterName, value string) *url.URL {
 	return returnURL
 }
 
+// AdvanceAndRunTimer moves the clocks of the server and of Redis by duration, then runs the timer called
+// name and every queued task.
+func (s *Server) AdvanceAndRunTimer(duration time.Duration, name string) {
+	s.t.Helper()
+	s.Clock.Advance(duration)
+	s.Redis.FastForward(duration)
+	s.RunTimer(name)
+	require.NoError(s.t, s.RunTasks())
+}
+
 // Path returns the location's API path.
 func (l *LinkedLocation) Path() string {
 	return "/locations/" + l.ID.String()
@@ -85,6 +96,23 @@ func (l *LinkedLocation) GetDevice(label string) api.Device {
 	return devices[index]
 }
 
+// GetState returns the first state named attribute of the device with label.
+func (l *LinkedLocation) GetState(label, attribute string) api.AttributeState {
+	l.server.t.Helper()
+	states := l.GetDevice(label).LastStatus
+	index := slices.IndexFunc(states, func(state api.AttributeState) bool { return state.Attribute == attribute })
+	require.GreaterOrEqualf(l.server.t, index, 0, "device %q has no attribute %q", label, attribute)
+	return states[index]
+}
+
+// GetValue returns the decoded value of GetState.
+func (l *LinkedLocation) GetValue(label, attribute string) any {
+	l.server.t.Helper()
+	var value any
+	require.NoError(l.server.t, json.Unmarshal(l.GetState(label, attribute).Value, &value))
+	return value
+}
+
 // SetHubState changes a main attribute on the hub without a webhook, and returns the matching event.
 func (l *LinkedLocation) SetHubState(label, capability, attribute string, value any) hub.StateEvent {
 	event := hub.StateEvent{DeviceID: *l.GetDevice(label).HubDeviceID, State: hubtest.NewState(capability, attribute, value)}
@@ -96,7 +124,13 @@ func (l *LinkedLocation) SetHubState(label, capability, attribute string, value 
 // EmitState changes a main attribute on the hub and delivers its webhook.
 func (l *LinkedLocation) EmitState(label, capability, attribute string, value any) {
 	l.server.t.Helper()
-	l.SendWebhook(hub.Notification{StateEvents: []hub.StateEvent{l.SetHubState(label, capability, attribute, value)}})
+	l.SendEvents(l.SetHubState(label, capability, attribute, value))
+}
+
+// SendEvents delivers events in one webhook, without changing the hub's own states.
+func (l *LinkedLocation) SendEvents(events ...hub.StateEvent) {
+	l.server.t.Helper()
+	l.SendWebhook(hub.Notification{StateEvents: events})
 }
 
 // UpdateHub lets update change the hub location, delivers a lifecycle event and runs the resulting sync.

@@ -38,6 +38,7 @@ func (h *Hub) ListScenes(_ context.Context, token hub.Token, _ string) ([]hub.Sc
 
 // ListDevices implements hub.Client.
 func (h *Hub) ListDevices(_ context.Context, token hub.Token, _ string) ([]hub.Device, error) {
+	defer h.AfterListDevices()
 	return readLocation(h, "ListDevices", token, func(location *Location) []hub.Device { return cloneDevices(location.Devices) })
 }
 

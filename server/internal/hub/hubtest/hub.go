@@ -28,6 +28,9 @@ type Location struct {
 // Hub is an in-memory hub platform. It records commands and does not apply them, so that each test
 // decides whether and when a device confirms.
 type Hub struct {
+	// AfterListDevices runs between reading the devices and returning them, to simulate a concurrent event.
+	AfterListDevices func()
+
 	clock clockwork.Clock
 
 	mutex            sync.Mutex
@@ -45,6 +48,7 @@ var _ hub.Client = (*Hub)(nil)
 // NewHub returns a hub without locations.
 func NewHub(clock clockwork.Clock) *Hub {
 	return &Hub{
+		AfterListDevices: func() {},
 		clock:            clock,
 		locations:        map[string]*Location{},
 		locationIDByCode: map[string]string{},
