@@ -113,13 +113,14 @@ func TestAddedDeviceIsSubscribedAfterARateLimit(t *testing.T) {
 	assert.Equal(t, []string{"doorControl"}, server.Hub.ListInstalls(linked.HubLocationID)[0].Capabilities)
 }
 
-func TestRequestedSyncSurvivesTheLossOfItsTask(t *testing.T) {
+func TestRequestedSyncSurvivesARedisOutage(t *testing.T) {
 	t.Parallel()
 	server, linked := startWithLocation(t, hubtest.NewSwitch("Lamp"))
 	server.Hub.UpdateLocation(linked.HubLocationID, func(hubLocation *hubtest.Location) { hubLocation.Devices = nil })
+	server.Redis.SetError("ERR unavailable")
 	linked.SendWebhook(hub.Notification{HasInventoryChange: true})
+	server.Redis.SetError("")
 
-	server.Redis.FlushAll()
 	server.AdvanceAndRunTimer(15*time.Second, location.SyncTimer)
 
 	assert.Empty(t, linked.ListDevices())
