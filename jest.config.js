@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
     'lucide-react-native',
     'reanimated-color-picker',
     'uqr',
+    'yaml',
 ];
 
 function createAppProject(platform) {
