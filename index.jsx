@@ -2,7 +2,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { StoreBillingModule } from './modules/store-billing';
+import { createStoreBilling } from './services/billing';
 
-const services = {};
+const services = { billing: createStoreBilling(StoreBillingModule) };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import AppText from '../AppText';
+import Button from '../Button';
 import ConnectorChip from './ConnectorChip';
 import ConsentButton from './ConsentButton';
 
@@ -18,6 +20,13 @@ export default function ConnectorStatus({ location }) {
         <View style={styles.status}>
             <View style={styles.row}>
                 <ConnectorChip location={location} />
+                {(connectorState === 'trial' || connectorState === 'expired') && (
+                    <Button
+                        label="Buy license"
+                        size="small"
+                        onPress={() => router.navigate(`/locations/${id}/checkout`)}
+                    />
+                )}
                 {connectorState === 'unauthorized' && (
                     <ConsentButton label="Reconnect" size="small" locationId={id} />
                 )}

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,12 +12,13 @@ import { formatCount } from '../../utils/text';
 import ActionMenu from '../ActionMenu';
 import RenameSheet from '../RenameSheet';
 
-function getRemovalMessage({ panelCount }) {
+function getRemovalMessage({ panelCount, connectorState }) {
     const panelText =
         panelCount > 0
             ? `This deletes its ${formatCount(panelCount, 'panel')} for good, with all tiles and sharing. `
             : '';
-    return `${panelText}Your devices stay in SmartThings.`;
+    const licenseText = connectorState === 'licensed' ? ' Its license comes back if you link it again.' : '';
+    return `${panelText}Your devices stay in SmartThings.${licenseText}`;
 }
 
 /** The menu of a location, or its rename sheet. `sheet.type` selects one, and null closes it. */
@@ -55,6 +58,11 @@ export default function LocationSheets({ sheet: { type, location }, onChange }) 
         );
     }
     const actions = [
+        location.connectorState === 'licensed' && {
+            label: 'Renew license',
+            icon: BadgeCheck,
+            onPress: () => router.navigate(`/locations/${id}/checkout`),
+        },
         isConnectorActive(location) && { label: 'Refresh devices', icon: RefreshCw, onPress: sync.mutate },
         { label: 'Rename', icon: TextCursorInput, onPress: () => onChange({ type: 'rename', location }) },
         { label: 'Remove', icon: Trash, isDestructive: true, onPress: handleRemove },

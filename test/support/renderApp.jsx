@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import AppProviders from '../../components/AppProviders';
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { ServicesContext } from '../../hooks/useServices';
 import { writeSecret } from '../../services/secureStorage';
 import { clearSession, SESSION_STORAGE_KEY, useSessionStore } from '../../stores/session';
@@ -35,9 +36,10 @@ export async function renderApp(url, { routes, services = {}, isSignedIn = true 
     const api = installFakeApi({ ...DEFAULT_ROUTES, ...routes });
     if (isSignedIn) await writeSecret(SESSION_STORAGE_KEY, JSON.stringify(CREDENTIALS));
     useSessionStore.setState(useSessionStore.getInitialState());
+    const allServices = { billing: createFakeBilling(), ...services };
     renderRouter('./app', {
         initialUrl: url,
-        wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+        wrapper: ({ children }) => <ServicesContext value={allServices}>{children}</ServicesContext>,
     });
     await advanceTime(0);
     return api;

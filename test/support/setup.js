@@ -7,7 +7,7 @@ configure({ asyncUtilTimeout: 3000 });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-// The library's mock omits useFrameCallback, and returns a new shared value on each render. The patch
+// The library's mock omits some hooks, and returns new refs and shared values on each render. The patch
 // targets the mock module, because expo-router's testing library installs that module again.
 jest.mock('react-native-reanimated/mock', () => {
     const { useState } = require('react');
@@ -15,6 +15,8 @@ jest.mock('react-native-reanimated/mock', () => {
     return {
         ...mock,
         __esModule: true,
+        useAnimatedRef: () => useState(() => () => {})[0],
+        useComposedEventHandler: () => () => {},
         useFrameCallback: () => ({ setActive() {} }),
         useSharedValue: (value) => useState(mock.useSharedValue(value))[0],
     };
@@ -27,7 +29,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+    randomUUID: require('node:crypto').randomUUID,
+    digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+}));
 
 jest.mock('expo-network', () => ({
     getNetworkStateAsync: async () => ({ isConnected: true }),
