@@ -22,12 +22,13 @@ function drawTree({ x, top, halfWidth }, timeSec) {
     return `<path d="M${x - halfWidth} 374L${x + swayPx} ${top}L${x + halfWidth} 374Z" fill="#0D0A22"/>`;
 }
 
-function drawScene(now) {
+function drawScene(now, isCloseUp) {
     const timeSec = now.getTime() / 1000;
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
         <linearGradient id="sky" x2="0" y2="1">
             <stop stop-color="#211B50"/><stop offset=".62" stop-color="#6C4087"/><stop offset="1" stop-color="#EE9468"/>
         </linearGradient>
+        <g transform="${isCloseUp ? 'scale(1.8) translate(-300 -150)' : 'scale(1)'}">
         <rect width="${WIDTH}" height="345" fill="url(#sky)"/>
         ${times(STAR_COUNT, (index) => drawStar(index, timeSec)).join('')}
         ${drawCloud({ y: 120, speedPxPerSec: 5 }, timeSec)}
@@ -40,13 +41,14 @@ function drawScene(now) {
         <path d="M392 366V258L492 186L592 258V286H692V366Z" fill="#0F0C26"/>
         <rect x="425" y="274" width="42" height="38" rx="4" fill="#FFD27A" fill-opacity="${0.93 + 0.07 * Math.sin(timeSec * 2)}"/>
         <rect x="513" y="290" width="38" height="76" rx="4" fill="#F7B25C"/>
-        <text x="744" y="452" text-anchor="end" font-family="monospace" font-size="16" fill="#EDEDF5" fill-opacity=".8">${format(now, 'yyyy-MM-dd HH:mm:ss')}</text>
+        </g>
+        <text x="${WIDTH / 2}" y="84" text-anchor="middle" font-family="monospace" font-size="16" fill="#EDEDF5" fill-opacity=".8">${format(now, 'yyyy-MM-dd HH:mm:ss')}</text>
     </svg>`;
 }
 
 /** Renders the driveway at dusk as a JPEG. The motion and the timestamp depend only on `now`. */
-export function renderDrivewayFrame(now) {
-    return sharp(Buffer.from(drawScene(now)))
+export function renderDrivewayFrame(now, isCloseUp) {
+    return sharp(Buffer.from(drawScene(now, isCloseUp)))
         .jpeg({ quality: 88 })
         .toBuffer();
 }

@@ -7,15 +7,18 @@ export function createFakesClient(fakesUrl) {
         (await client.get(`${path}?${new URLSearchParams(query)}`)).items;
     const listMessages = (address) => listItems('/mail', { to: address });
 
+    async function matchLatestMessage(address, pattern) {
+        const [message] = await listMessages(address);
+        const match = message?.text.match(pattern);
+        if (!match) throw new Error(`the latest message to ${address} does not match ${pattern}`);
+        return match[0];
+    }
+
     return {
         mailbox: {
             listMessages,
-            async getLatestCode(address) {
-                const [message] = await listMessages(address);
-                const code = message?.text.match(/\b\d{6}\b/)?.[0];
-                if (!code) throw new Error(`no six-digit code in the latest message to ${address}`);
-                return code;
-            },
+            getLatestCode: (address) => matchLatestMessage(address, /\b\d{6}\b/),
+            getLatestInvitationUrl: (address) => matchLatestMessage(address, /http\S+\/invitations\/\S+/),
         },
         clock: { advanceTime: (advanceSec) => client.post('/clock', { advanceSec }) },
         createCameraClient: (tag) => ({

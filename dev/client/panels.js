@@ -3,26 +3,26 @@ function getIdByName(records, name) {
     return records[name].id;
 }
 
-function buildTileRequest(location, tile) {
-    const { device, scene, ...fields } = typeof tile === 'string' ? { device: tile } : tile;
+async function buildTileRequest(api, location, tile) {
+    const { device, scene, media, ...fields } = typeof tile === 'string' ? { device: tile } : tile;
     if (device) return { kind: 'device', deviceId: getIdByName(location.devices, device), ...fields };
     if (scene) return { kind: 'scene', sceneId: getIdByName(location.scenes, scene), ...fields };
-    return fields;
+    if (!media) return fields;
+    const source = await api.post('/media-sources', { refreshSec: 0, fit: 'cover', ...media });
+    return { kind: 'media', mediaId: source.id, ...fields };
 }
 
 /**
- * Creates tiles in order. Each is a device label, or a TileCreate body in which `device` (a label) or `scene`
- * (a name) can replace `kind` and the id.
+ * `tile` is a device label, or a TileCreate body in which `device` (a label), `scene` (a name) or `media` (a
+ * MediaSourceCreate body) can replace `kind` and the id.
  */
-export async function createTiles(api, location, panelId, tiles) {
-    const createdTiles = [];
-    for (const tile of tiles) {
-        createdTiles.push(await api.post('/tiles', { panelId, ...buildTileRequest(location, tile) }));
-    }
-    return createdTiles;
+export async function createTile(api, location, panelId, tile) {
+    return api.post('/tiles', { panelId, ...(await buildTileRequest(api, location, tile)) });
 }
 
 export async function createPanel(api, location, { tiles = [], ...settings }) {
     const panel = await api.post('/panels', { locationId: location.id, ...settings });
-    return { ...panel, tiles: await createTiles(api, location, panel.id, tiles) };
+    const createdTiles = [];
+    for (const tile of tiles) createdTiles.push(await createTile(api, location, panel.id, tile));
+    return { ...panel, tiles: createdTiles };
 }

@@ -1,6 +1,7 @@
 export const DEMO_PIN = '1234';
 
 const clock = { kind: 'clock', w: 2 };
+const drivewayCamera = { media: { url: '/camera/driveway/stream.mjpg' }, label: 'Driveway' };
 const frontDoor = { device: 'Front door', pin: DEMO_PIN };
 const garageDoor = { device: 'Garage door', label: 'Garage' };
 const porchLight = { device: 'Porch light', label: 'Porch', iconId: 'coach-lamp' };
@@ -17,8 +18,8 @@ const goodNight = { scene: 'Good night', iconId: 'weather-night' };
 const goodMorning = { scene: 'Good morning', iconId: 'weather-sunset-up' };
 
 /**
- * Tiles are in the format of createTiles, plus `link` (a panel name). Each takes the first free position, so
- * the order sets the layout; a blank line starts a grid row.
+ * Tiles are in the format of createTile, plus `link` (a panel name); a media URL is relative to the fakes' origin.
+ * Each tile takes the first free position, so the order sets the layout. A blank line starts a grid row.
  */
 export const PANEL_LAYOUTS = [
     {
@@ -28,7 +29,7 @@ export const PANEL_LAYOUTS = [
             clock,
             { device: 'Kitchen pendants', iconId: 'ceiling-light', w: 2 },
             { device: 'Floor lamp', iconId: 'floor-lamp' },
-            { ...outsideTemperature, w: 3, h: 2 },
+            { ...drivewayCamera, w: 3, h: 2 },
 
             { device: 'Thermostat', w: 2, h: 2 },
             porchLight,
@@ -105,29 +106,38 @@ export const PANEL_LAYOUTS = [
         ],
     },
     {
-        settings: { name: 'Security', columns: 6, tileSizePx: 170, spacerPx: 12 },
+        settings: { name: 'Security', columns: 8, tileSizePx: 140, spacerPx: 10 },
         themeName: 'Forest',
         tiles: [
+            { ...drivewayCamera, w: 4, h: 2 },
+            // The query value makes this source private to the owner.
+            {
+                media: { url: '/camera/porch/snapshot.jpg?token=demo', refreshSec: 5 },
+                label: 'Front porch',
+                w: 2,
+                h: 2,
+            },
+            { media: { url: '/radar.gif', refreshSec: 300 }, label: 'Rain radar', w: 2, h: 2 },
+
             { ...frontDoor, w: 2 },
-            { device: 'Side door' },
             { ...garageDoor, w: 2 },
-            { device: 'Driveway gate', iconId: 'gate' },
-
+            { device: 'Side door' },
+            { device: 'Driveway gate', label: 'Gate', iconId: 'gate' },
             { device: 'Patio door' },
-            { device: 'Bedroom window', iconId: 'window-closed-variant' },
-            hallwayMotion,
-            { device: 'Driveway motion', label: 'Driveway' },
-            porchLight,
-            { device: 'Garden relay', component: 'relay1', label: 'Path lights', iconId: 'outdoor-lamp' },
+            { device: 'Bedroom window', label: 'Bedroom', iconId: 'window-closed-variant' },
 
+            hallwayMotion,
+            { device: 'Driveway motion', label: 'Front yard' },
+            { device: 'Nursery camera' },
             smokeAlarm,
             { device: 'CO alarm' },
             leakSensor,
-            { device: 'Nursery camera' },
-            { device: 'Blue key fob' },
-            { device: 'Red key fob' },
+            porchLight,
+            { device: 'Garden relay', component: 'relay1', label: 'Path lights', iconId: 'outdoor-lamp' },
 
             { scene: 'Lock up', iconId: 'shield-lock', w: 2 },
+            { device: 'Blue key fob' },
+            { device: 'Red key fob' },
             doorBattery,
             { device: 'Red key fob', attribute: 'battery', label: 'Red fob battery' },
             { link: 'Downstairs', iconId: 'sofa', w: 2 },

@@ -5,6 +5,7 @@ import { signInUser } from '../../../dev/client/accounts';
 import { createFakesClient } from '../../../dev/client/fakes';
 import { linkLocation } from '../../../dev/client/locations';
 import { createPanel } from '../../../dev/client/panels';
+import { sharePanel } from '../../../dev/client/shares';
 import { collectPageErrors } from './pageErrors';
 import { createStorageState } from './session';
 import { settings } from './settings';
@@ -52,6 +53,9 @@ export const test = baseTest.extend({
             await page.goto(`/panels/${panel.id}`);
             return panel;
         }),
+
+    sharePanel: ({ user, secondUser }, provide) =>
+        provide(({ id }, role) => sharePanel(urls, { owner: user, invitee: secondUser, panelId: id, role })),
 
     pageErrors: async ({}, provide) => {
         const pageErrors = [];
