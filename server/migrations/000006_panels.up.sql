@@ -70,11 +70,14 @@ CREATE TABLE tiles (
         panel_id WITH =, int4range(x, x + w) WITH &&, int4range(y, y + h) WITH &&
     ) WHERE (removed_at IS NULL) DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX tiles_panel_id_idx ON tiles (panel_id);
+CREATE INDEX tiles_panel_id_idx ON tiles (panel_id, removed_at, y);
 CREATE INDEX tiles_device_id_idx ON tiles (device_id);
 CREATE INDEX tiles_media_id_idx ON tiles (media_id) WHERE media_id IS NOT NULL;
 CREATE INDEX tiles_scene_id_idx ON tiles (scene_id) WHERE scene_id IS NOT NULL;
 CREATE INDEX tiles_target_panel_id_idx ON tiles (target_panel_id) WHERE target_panel_id IS NOT NULL;
+-- The periodic access check reads the links of every open panel.
+CREATE INDEX tiles_links_idx ON tiles (panel_id, target_panel_id) WHERE target_panel_id IS NOT NULL AND removed_at IS NULL;
+CREATE INDEX tiles_removed_at_idx ON tiles (removed_at) WHERE removed_at IS NOT NULL;
 
 CREATE TABLE pin_grants (
     tile_id uuid NOT NULL REFERENCES tiles ON DELETE CASCADE,

@@ -3,22 +3,24 @@ package panel
 
 import (
 	"context"
+	"errors"
+	"time"
 
-	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"tilelight/server/api"
 	"tilelight/server/internal/access"
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/media"
 	"tilelight/server/internal/secret"
 	"tilelight/server/internal/stream"
 )
 
-// MediaLister returns the media sources with the given ids, as role may see them.
-type MediaLister interface {
-	ListSources(ctx context.Context, queries *database.Queries, ids []uuid.UUID, role api.Role) ([]api.MediaSource, error)
-}
+// CleanupTimer names the timer that deletes expired PIN grants and tiles that can no longer be restored.
+const CleanupTimer = "panel:cleanup"
+
+const restoreWindow = 24 * time.Hour
 
 // Service holds the panel rules.
 type Service struct {
@@ -27,8 +29,32 @@ type Service struct {
 	Keyring   *secret.Keyring
 	Access    *access.Service
 	Publisher *stream.Publisher
-	Media     MediaLister
+	Media     *media.Service
 }
 
 // RegisterJobs adds the service's timers to runner.
-func (s *Service) RegisterJobs(*jobs.Runner) {}
+func (s *Service) RegisterJobs(runner *jobs.Runner) {
+	runner.AddTimer(jobs.Timer{Name: CleanupTimer, Schedule: "@hourly", Run: s.deleteExpired})
+}
+
+func (s *Service) deleteExpired(ctx context.Context) error {
+	now := s.Clock.Now()
+	return errors.Join(s.DB.DeleteExpiredPinGrants(ctx, now), s.DB.DeleteRemovedTiles(ctx, now.Add(-restoreWindow)))
+}
+
+func toAPIPanel(row database.Panel) api.Panel {
+	return api.Panel{
+		ID:         row.ID,
+		OwnerID:    row.OwnerID,
+		LocationID: row.LocationID,
+		Name:       row.Name,
+		Columns:    row.ColumnCount,
+		TileSizePx: row.TileSizePx,
+		SpacerPx:   row.SpacerPx,
+		FontScale:  row.FontScale,
+		ThemeID:    row.ThemeID,
+		SortOrder:  row.SortOrder,
+		Revision:   row.Revision,
+		UpdatedAt:  row.UpdatedAt,
+	}
+}
