@@ -6,21 +6,12 @@ import { createTile, deleteTile, restoreTile, updatePanelLayout, updateTile } fr
 /** Tile fields that the server derives. The draft holds them only to draw the tile before it is saved. */
 const DERIVED_FIELDS = ['controlType', 'commands', 'targetPanelName'];
 
-async function removeTile(tileId) {
-    try {
-        await deleteTile(tileId);
-    } catch (error) {
-        // An earlier attempt whose response was lost, or another editor, has already removed it.
-        if (error.code !== 'notFound') throw error;
-    }
-}
-
 const SENDERS = {
     addTile: (panelId, { tile }) => createTile({ ...omit(tile, DERIVED_FIELDS), panelId }),
     duplicateTile: (panelId, { tile, sourceTileId }) =>
         createTile({ ...pick(tile, ['id', 'x', 'y', 'w', 'h']), panelId, sourceTileId }),
     restoreTile: (_panelId, { tile }) => restoreTile(tile.id),
-    removeTile: (_panelId, { tile }) => removeTile(tile.id),
+    removeTile: (_panelId, { tile }) => deleteTile(tile.id),
     updateTile: (_panelId, { tile, changes }) => updateTile(tile.id, omit(changes, DERIVED_FIELDS)),
     setPin: (_panelId, { tile, pin }) => updateTile(tile.id, { pin }),
     updateLayout: (panelId, { positions, changes }) =>

@@ -3,10 +3,15 @@ import omitBy from 'lodash/omitBy';
 import { createErrorResponse } from './fakeApi';
 import { buildLocation, buildPanelSummary, BUILT_IN_THEME } from './fixtures';
 
+const CONTROL_TYPES = { switch: 'light', lock: 'lock', temperature: 'reading', battery: 'reading' };
+
 function buildDevice(id, label, roomName, states) {
-    const rows = states.map(([controlType, attribute, value, unit]) => {
+    const rows = states.map(([attribute, value, unit]) => {
         const address = { component: 'main', capability: attribute, attribute };
-        return { option: { ...address, controlType, commands: [] }, state: { ...address, value, unit } };
+        return {
+            option: { ...address, controlType: CONTROL_TYPES[attribute], commands: [] },
+            state: { ...address, value, unit },
+        };
     });
     return {
         id,
@@ -21,11 +26,11 @@ function buildDevice(id, label, roomName, states) {
     };
 }
 
-export const LAMP = buildDevice('lamp', 'Floor lamp', 'Den', [['light', 'switch', 'on']]);
-export const LOCK = buildDevice('lock', 'Front door', 'Hall', [['lock', 'lock', 'locked']]);
+export const LAMP = buildDevice('lamp', 'Floor lamp', 'Den', [['switch', 'on']]);
+export const LOCK = buildDevice('lock', 'Front door', 'Hall', [['lock', 'locked']]);
 export const SENSOR = buildDevice('sensor', 'Café sensor', 'Hall', [
-    ['reading', 'temperature', 19.8, 'C'],
-    ['reading', 'battery', 84, '%'],
+    ['temperature', 19.8, 'C'],
+    ['battery', 84, '%'],
 ]);
 export const REMOVED_DEVICE = { ...LAMP, id: 'removed', label: 'Old lamp', health: 'removed' };
 
@@ -57,7 +62,12 @@ export function createEditorServer(initialTiles) {
         panel: { ...panel },
         tiles: Object.values(tilesById)
             .filter((tile) => !tile.isRemoved)
-            .map(({ pin, ...tile }) => omitBy({ ...tile, pinLength: pin?.length }, isNil)),
+            .map(({ pin, ...tile }) =>
+                omitBy(
+                    { ...tile, pinLength: pin?.length, controlType: CONTROL_TYPES[tile.attribute] },
+                    isNil,
+                ),
+            ),
         location: buildLocation(),
         theme: BUILT_IN_THEME,
         devices: [LAMP, LOCK, SENSOR, REMOVED_DEVICE].filter(({ id }) =>
