@@ -51,7 +51,7 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 		Store: dependencies.MediaStore, Transcoder: media.NewTranscoder(),
 	}
 	panels := &panel.Service{
-		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Access: accessService,
+		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Access: accessService, Media: mediaService,
 	}
 	themes := &theme.Service{DB: db, Clock: clock, Publisher: publisher}
 	streams := &stream.Broker{Redis: dependencies.Redis, Clock: clock, Access: accessService, Snapshots: panels}
