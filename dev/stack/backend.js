@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { waitUntil } from '../client/waitUntil';
 import { importDevices } from '../demo/importDevices';
 import { seedDemo } from '../seed/demo';
 import { startFakes } from './fakes';
-import { waitUntil } from './processes';
 import { startServer } from './server';
 
 const CONFIRMATION_TIMEOUT_MS = 10_000;

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from '../client/waitUntil';
 import { ROOT_DIRECTORY } from './settings';
 
-const POLL_INTERVAL_MS = 100;
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
 const children = new Set();
@@ -47,15 +47,6 @@ export async function runCommand(command, args, options) {
 
 export function startService(command, args, options) {
     spawnChild(command, args, options).then(([exitCode]) => exitProcess(exitCode ?? 1), exitWithError);
-}
-
-export async function waitUntil(description, timeoutMs, isSatisfied) {
-    const deadlineMs = Date.now() + timeoutMs;
-    while (!(await isSatisfied())) {
-        if (Date.now() > deadlineMs)
-            throw new Error(`timed out after ${timeoutMs} ms waiting for ${description}`);
-        await sleep(POLL_INTERVAL_MS);
-    }
 }
 
 export function waitForUrl(url, timeoutMs) {
