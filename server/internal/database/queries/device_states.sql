@@ -5,8 +5,12 @@ SELECT * FROM device_states WHERE device_id = ANY(@device_ids::uuid[]) ORDER BY 
 -- Stores reports, which holds at most one per attribute, records the history, increments the location's
 -- revision if anything changed, and returns the changed states. The location row is locked first, so
 -- that revisions follow the order of commits and concurrent writers cannot deadlock.
+--
+-- The commit does not wait for the disk, which would hold that lock ten times longer. A crash of
+-- PostgreSQL loses the webhooks of its downtime anyway, and the next sync repairs both.
 WITH locked AS (
-    SELECT locations.id, locations.revision + 1 AS next_revision, locations.temperature_scale
+    SELECT locations.id, locations.revision + 1 AS next_revision, locations.temperature_scale,
+        set_config('synchronous_commit', 'off', true) AS commit_mode
     FROM locations WHERE locations.id = @location_id FOR NO KEY UPDATE
 ), reports AS MATERIALIZED (
     SELECT (
@@ -26,9 +30,11 @@ WITH locked AS (
         reports.value <> stored.value OR coalesce(reports.unit, stored.unit) IS DISTINCT FROM stored.unit AS is_changed
     FROM reports
     JOIN device_states AS stored USING (device_id, component, capability, attribute)
+    -- The planner assumes 100 reports, and without this condition would scan the whole table.
+    WHERE stored.device_id = ANY(ARRAY(SELECT reports.device_id FROM reports))
     -- The later time wins. On a tie or a missing time the report wins, unless it comes from a read that
     -- began at read_revision and the state has changed since.
-    WHERE CASE
+    AND CASE
         WHEN reports.reported_at <> stored.reported_at THEN reports.reported_at > stored.reported_at
         ELSE stored.revision <= coalesce(sqlc.narg(read_revision)::bigint, stored.revision)
     END
