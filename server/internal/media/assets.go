@@ -58,10 +58,7 @@ func (s *Service) UploadAsset(ctx context.Context, principal access.Principal, f
 }
 
 func (s *Service) reserveQuota(ctx context.Context, ownerID uuid.UUID, asset api.MediaAsset) error {
-	return s.DB.RunInTx(ctx, func(queries *database.Queries) error {
-		if err := queries.LockMediaQuota(ctx, ownerID); err != nil {
-			return err
-		}
+	return s.DB.RunInOwnerTx(ctx, ownerID, func(queries *database.Queries) error {
 		usedBytes, err := queries.SumMediaAssetBytes(ctx, ownerID)
 		if err != nil {
 			return err

@@ -44,8 +44,8 @@ func (s *Service) CreateSource(ctx context.Context, principal access.Principal, 
 func (s *Service) UpdateSource(ctx context.Context, principal access.Principal, sourceID uuid.UUID, update api.MediaSourceUpdate) (api.MediaSource, error) {
 	var source database.MediaSource
 	var panelIDs []uuid.UUID
-	err := s.DB.RunInTx(ctx, func(queries *database.Queries) (err error) {
-		source, err = queries.LockMediaSource(ctx, database.LockMediaSourceParams{ID: sourceID, OwnerID: principal.UserID})
+	err := s.DB.RunInOwnerTx(ctx, principal.UserID, func(queries *database.Queries) (err error) {
+		source, err = queries.GetOwnedMediaSource(ctx, database.GetOwnedMediaSourceParams{ID: sourceID, OwnerID: principal.UserID})
 		if database.IsNoRows(err) {
 			return apperror.NotFound("media source")
 		}

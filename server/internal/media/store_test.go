@@ -3,37 +3,21 @@ package media
 import (
 	"io"
 	"io/fs"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"tilelight/server/internal/config"
+	"tilelight/server/internal/media/mediatest"
 )
 
 const storedContent = "0123456789"
 
-func startFakeS3(t *testing.T) config.S3 {
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("media"))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	return config.S3{
-		Bucket: "media", Endpoint: server.Listener.Addr().String(), Region: "us-east-1",
-		AccessKeyID: "test", SecretAccessKey: "test",
-	}
-}
-
 // runOnEachStore calls run with each kind of store, which holds storedContent under assetID.
 func runOnEachStore(t *testing.T, run func(t *testing.T, store Store, assetID uuid.UUID)) {
-	for name, settings := range map[string]config.Media{
-		"disk":   {Directory: t.TempDir() + "/media"},
-		"object": {S3: startFakeS3(t)},
-	} {
+	for name, settings := range mediatest.CreateStoreSettings(t) {
 		t.Run(name, func(t *testing.T) {
 			store, err := NewStore(settings)
 			require.NoError(t, err)

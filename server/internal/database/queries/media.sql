@@ -1,6 +1,3 @@
--- name: LockMediaQuota :exec
-SELECT FROM users WHERE id = @owner_id FOR NO KEY UPDATE;
-
 -- name: SumMediaAssetBytes :one
 SELECT coalesce(sum(byte_count), 0)::bigint FROM media_assets WHERE owner_id = @owner_id::uuid;
 
@@ -34,8 +31,8 @@ VALUES (@id, @owner_id, @encrypted_url, @uploaded_asset_id, @format, @refresh_se
 ON CONFLICT (id) DO UPDATE SET owner_id = excluded.owner_id WHERE media_sources.owner_id = excluded.owner_id
 RETURNING *;
 
--- name: LockMediaSource :one
-SELECT * FROM media_sources WHERE id = @id AND owner_id = @owner_id FOR NO KEY UPDATE;
+-- name: GetOwnedMediaSource :one
+SELECT * FROM media_sources WHERE id = @id AND owner_id = @owner_id;
 
 -- name: UpdateMediaSource :exec
 UPDATE media_sources
@@ -45,11 +42,7 @@ WHERE id = @id;
 
 -- name: IncrementMediaSourcePanelRevisions :many
 UPDATE panels SET revision = revision + 1
-WHERE panels.id IN (
-    SELECT locked.id FROM panels AS locked
-    WHERE locked.id IN (SELECT panel_id FROM tiles WHERE media_id = @media_id::uuid)
-    ORDER BY locked.id FOR NO KEY UPDATE
-)
+WHERE panels.id IN (SELECT panel_id FROM tiles WHERE media_id = @media_id::uuid)
 RETURNING panels.id;
 
 -- name: ListPanelMediaSources :many

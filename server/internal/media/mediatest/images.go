@@ -1,4 +1,4 @@
-// Package mediatest builds image files for tests.
+// Package mediatest builds image files and storage back ends for tests.
 package mediatest
 
 import (
