@@ -34,6 +34,9 @@ jest.mock('expo-crypto', () => ({
     digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
 }));
 
+// The fakes of the panel stream and of cameras supply its implementation.
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
 jest.mock('expo-network', () => ({
     getNetworkStateAsync: async () => ({ isConnected: true }),
     addNetworkStateListener: () => ({ remove() {} }),

@@ -8,7 +8,11 @@ const LOCATIONS = [buildLocation(), buildLocation({ id: 'location-2', name: 'Stu
 
 async function openNewPanel(createResponse) {
     const api = await renderApp('/panels', {
-        routes: { 'GET /locations': { items: LOCATIONS }, 'POST /panels': createResponse },
+        routes: {
+            'GET /locations': { items: LOCATIONS },
+            'POST /panels': createResponse,
+            'GET /panels/:id/snapshot': failWithNetworkError,
+        },
     });
     await pressButton('Create first panel');
     return api;

@@ -1,3 +1,0 @@
-import { createDeferredComponent } from '../../../components/createDeferredComponent';
-
-export default createDeferredComponent('LocationScreen');
