@@ -1,8 +1,6 @@
 import { fetch } from 'expo/fetch';
 import { buildJpeg, buildPart } from './jpegBytes';
 
-jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
-
 export const FRAME_INTERVAL_MS = 100;
 export const STREAM_CONTENT_TYPE = 'multipart/x-mixed-replace; boundary="frame"';
 
