@@ -12,9 +12,7 @@ import (
 const (
 	// MaxTileCount is the limit of tiles per panel.
 	MaxTileCount = 200
-	// MaxSpan is the greatest width or height of a tile, in cells.
-	MaxSpan = 4
-	maxY    = 999
+	maxY         = 999
 )
 
 // Grid tracks the occupied cells of a panel.

@@ -62,6 +62,10 @@ func getPreferredSizes(items []item) []api.TilePosition {
 	}
 	if dialIndexes := listFirstIndexes(items, dialGroups); len(dialIndexes) > 0 {
 		sizes[dialIndexes[0]].W, sizes[dialIndexes[0]].H = 2, 2
+		// With no third tile to go under it, the clock takes the dial's height.
+		if len(items) == 2 {
+			sizes[0].H = 2
+		}
 	}
 	return sizes
 }

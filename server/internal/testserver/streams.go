@@ -17,6 +17,7 @@ import (
 
 const (
 	eventTimeout      = 20 * time.Second
+	clockStep         = 20 * time.Millisecond
 	eventBufferLength = 4096
 	maxEventBytes     = 4 << 20
 	// closedEvent is the name of the pseudo-event that follows the last real one.
@@ -64,6 +65,15 @@ func (s *Stream) RequireAccessRemoved(expectedReason api.AccessRemovedEventReaso
 	s.server.t.Helper()
 	require.Equal(s.server.t, expectedReason, ReadEvent[api.AccessRemovedEvent](s, stream.AccessRemovedEvent).Reason)
 	ReadEvent[any](s, closedEvent)
+}
+
+// AdvanceClockUntilEvent advances the clock at the rate of system time until an event is ready to read.
+func (s *Stream) AdvanceClockUntilEvent() {
+	s.server.t.Helper()
+	require.Eventually(s.server.t, func() bool {
+		s.server.Clock.Advance(clockStep)
+		return len(s.events) > 0
+	}, eventTimeout, clockStep)
 }
 
 // ReadEvent requires the next event to be called expectedName, and returns its data. It skips
