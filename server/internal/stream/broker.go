@@ -58,7 +58,7 @@ func (b *Broker) Run(ctx context.Context) error {
 	group.Go(func() { b.runRechecks(ctx) })
 	// The client reconnects and resubscribes by itself, also when Redis is down at this point.
 	pubSub := b.Redis.Subscribe(ctx, ChannelName)
-	group.Go(func() { b.receiveMessages(pubSub) })
+	group.Go(func() { b.receiveMessages(ctx, pubSub) })
 
 	<-ctx.Done()
 	b.mutex.Lock()
@@ -75,14 +75,20 @@ func (b *Broker) CountStreams() int {
 	return len(b.subscriptions)
 }
 
-func (b *Broker) receiveMessages(pubSub *redis.PubSub) {
+func (b *Broker) receiveMessages(ctx context.Context, pubSub *redis.PubSub) {
+	var receipts sync.WaitGroup
+	defer receipts.Wait()
 	for message := range pubSub.Channel() {
 		var received change
 		if err := json.Unmarshal([]byte(message.Payload), &received); err != nil {
 			slog.Error("decode change", "error", err)
 			continue
 		}
-		b.applyChange(received)
+		if received.Kiosk == nil {
+			b.applyChange(received)
+		} else if b.deliverKioskCommand(*received.Kiosk) {
+			receipts.Go(func() { b.sendReceipt(ctx, received.Kiosk.ReceiptKey) })
+		}
 	}
 }
 
@@ -90,26 +96,19 @@ func (b *Broker) receiveMessages(pubSub *redis.PubSub) {
 func (b *Broker) applyChange(received change) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	switch {
-	case received.Revision > 0:
+	if received.Revision > 0 {
 		for _, target := range b.feedsByLocationID[received.LocationID] {
 			target.backlog[received.Revision] = received.DeviceEvents
 			target.latestRevision = max(target.latestRevision, received.Revision)
 			b.updateFeed(target)
 		}
-	case received.KioskCommand != nil:
-		for subscription := range b.subscriptions {
-			if subscription.key.SessionID == received.SessionID && subscription.hasSnapshot() {
-				subscription.queue.addEvents(encodeEvents(KioskCommandEvent, received.KioskCommand))
-			}
-		}
-	default:
-		for subscription := range b.subscriptions {
-			if subscription.key.PanelID == received.PanelID || subscription.userID == received.UserID ||
-				subscription.feed.locationID == received.LocationID {
-				b.pendingRechecks[subscription] = struct{}{}
-				sendSignal(b.recheckRequested)
-			}
+		return
+	}
+	for subscription := range b.subscriptions {
+		if subscription.key.PanelID == received.PanelID || subscription.userID == received.UserID ||
+			subscription.feed.locationID == received.LocationID {
+			b.pendingRechecks[subscription] = struct{}{}
+			sendSignal(b.recheckRequested)
 		}
 	}
 }

@@ -1,8 +1,10 @@
 package stream
 
 import (
+	"fmt"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -116,11 +118,15 @@ func TestKioskCommandReachesOnlyItsSession(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.openStream(), f.openStream()
 
-	require.NoError(t, f.publisher.PublishKioskCommand(t.Context(), first.key.SessionID, api.KioskCommand{Command: "dimScreen"}))
-	require.NoError(t, f.publisher.PublishKioskCommand(t.Context(), second.key.SessionID, api.KioskCommand{Command: "wakeScreen"}))
+	require.True(t, f.sendKioskCommand(first.key.SessionID, "dimScreen"))
+	require.True(t, f.sendKioskCommand(second.key.SessionID, "wakeScreen"))
 
 	f.requireEvents(second, "kioskCommand wakeScreen")
 	f.requireEvents(first, "kioskCommand dimScreen")
+}
+
+func TestKioskCommandForASessionWithoutAStreamIsNotDelivered(t *testing.T) {
+	assert.False(t, newFixture(t).sendKioskCommand(uuid.New(), "dimScreen"))
 }
 
 func TestFailedSnapshotClosesTheStream(t *testing.T) {

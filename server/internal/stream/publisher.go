@@ -20,16 +20,15 @@ const (
 	publishTimeout = 500 * time.Millisecond
 )
 
-// change is the message that instances exchange through Redis. One of its ids is set.
+// change is the message that instances exchange through Redis. One of its first four fields is set.
 type change struct {
-	PanelID    uuid.UUID `json:"panelId,omitzero"`
-	LocationID uuid.UUID `json:"locationId,omitzero"`
-	UserID     uuid.UUID `json:"userId,omitzero"`
-	SessionID  uuid.UUID `json:"sessionId,omitzero"`
+	PanelID    uuid.UUID      `json:"panelId,omitzero"`
+	LocationID uuid.UUID      `json:"locationId,omitzero"`
+	UserID     uuid.UUID      `json:"userId,omitzero"`
+	Kiosk      *kioskDelivery `json:"kiosk,omitzero"`
 
 	Revision     int64                  `json:"revision,omitzero"`
 	DeviceEvents []api.DeviceStateEvent `json:"deviceEvents,omitzero"`
-	KioskCommand *api.KioskCommand      `json:"kioskCommand,omitzero"`
 }
 
 // Publisher announces committed changes. A failed announcement is only logged: each write also
@@ -62,12 +61,6 @@ func (p *Publisher) PublishDeviceEvents(ctx context.Context, locationID uuid.UUI
 // PublishAccessChange announces that a share or session of userID changed or ended.
 func (p *Publisher) PublishAccessChange(ctx context.Context, userID uuid.UUID) {
 	p.announceChanges(ctx, change{UserID: userID})
-}
-
-// PublishKioskCommand sends command to the open streams of sessionID only. A command is not stored, so
-// a failure is returned.
-func (p *Publisher) PublishKioskCommand(ctx context.Context, sessionID uuid.UUID, command api.KioskCommand) error {
-	return p.publishChanges(ctx, change{SessionID: sessionID, KioskCommand: &command})
 }
 
 func (p *Publisher) announceChanges(ctx context.Context, changes ...change) {

@@ -2,9 +2,13 @@ package stream
 
 import (
 	"context"
-	"encoding/json"
+	"errors"
+	"fmt"
+	"regexp"
+	"slices"
 	"strconv"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -135,6 +139,13 @@ func (f *fixture) deliverRevisions(revisions ...int64) {
 		events := []api.DeviceStateEvent{{DeviceID: deviceID, States: newStates(revision)}}
 		f.broker.applyChange(change{LocationID: locationID, Revision: revision, DeviceEvents: events})
 	}
+}
+
+func (f *fixture) sendKioskCommand(sessionID uuid.UUID, command api.KioskCommandCommand) (isDelivered bool) {
+	f.t.Helper()
+	isDelivered, err := f.publisher.DeliverKioskCommand(f.t.Context(), sessionID, api.KioskCommand{Command: command})
+	require.NoError(f.t, err)
+	return isDelivered
 }
 
 var valuePattern = regexp.MustCompile(`"(?:value|command)":"?(\w+)`)
