@@ -3,6 +3,7 @@ import { usePanelStore } from '../../stores/panelStore';
 import { usePinPromptStore } from '../../stores/pinStore';
 import { closeTilePrompts, useDeviceSheetStore } from '../../stores/tileActions';
 import { createDeferredComponent } from '../createDeferredComponent';
+import MediaViewerHost from '../Media/MediaViewerHost';
 
 const DeviceSheet = createDeferredComponent('DeviceSheet');
 const PinSheet = createDeferredComponent('PinSheet');
@@ -22,6 +23,7 @@ export default function PanelSheets() {
 
     return (
         <>
+            <MediaViewerHost />
             {detailTile && (
                 <DeviceSheet key={detailTile.deviceId} tile={detailTile} onClose={deviceSheet.close} />
             )}
