@@ -88,9 +88,7 @@ func TestReconnectRefusesAConsentForAnotherHubLocation(t *testing.T) {
 	t.Parallel()
 	server, linked := startWithLocation(t)
 
-	response := linked.Owner.Post(linked.Path()+"/reconnect", api.LocationReconnect{HubGrantID: createLinkRequest(server, linked.Owner).HubGrantID})
-
-	response.RequireError(api.ErrorCodeLocationMismatch)
+	linked.Reconnect(server.Hub.AddLocation("Cabin")).RequireError(api.ErrorCodeLocationMismatch)
 }
 
 func TestUninstallOfAReplacedAuthorizationDoesNotAffectTheLocation(t *testing.T) {
@@ -108,13 +106,12 @@ func TestUninstallOfAReplacedAuthorizationDoesNotAffectTheLocation(t *testing.T)
 
 func TestReconnectKeepsDevicesAndUpdatesTheirStates(t *testing.T) {
 	t.Parallel()
-	server, linked := startWithLocation(t, hubtest.NewSwitch("Lamp"))
+	_, linked := startWithLocation(t, hubtest.NewSwitch("Lamp"))
 	deviceID := linked.GetDevice("Lamp").ID
 	linked.SendWebhook(hub.Notification{IsUninstalled: true})
 	linked.SetHubState("Lamp", "switch", "switch", "on")
 
-	request := api.LocationReconnect{HubGrantID: server.CreateHubGrant(linked.Owner, linked.HubLocationID).ID}
-	reconnected := testserver.Decode[api.Location](linked.Owner.Post(linked.Path()+"/reconnect", request))
+	reconnected := testserver.Decode[api.Location](linked.Reconnect(linked.HubLocationID))
 
 	assert.Equal(t, linked.Location, reconnected)
 	assert.Equal(t, deviceID, linked.GetDevice("Lamp").ID)

@@ -167,3 +167,15 @@ func TestRemovingALocationKeepsAnInstallThatAnotherAccountUses(t *testing.T) {
 
 	assert.Equal(t, "on", linkedByOther.GetValue("Lamp", "switch"))
 }
+
+func TestRemovingALocationDeletesItsPanelsAndClosesTheirStreams(t *testing.T) {
+	t.Parallel()
+	_, panel, _ := startWithTile(t, hubtest.NewSwitch("Lamp"))
+	member := panel.AddUser("member@example.test", api.ShareRoleMember)
+	stream := member.OpenStream(panel.ID)
+
+	panel.Location.Owner.Delete(panel.Location.Path()).RequireSuccess()
+
+	stream.RequireAccessRemoved(api.AccessRemovedEventReasonDeleted)
+	member.Get(panel.Path()).RequireError(api.ErrorCodeNotFound)
+}

@@ -24,7 +24,7 @@ const (
 func (s *Service) CreateLocation(ctx context.Context, principal access.Principal, request api.LocationCreate) (api.Location, error) {
 	request.ID = new(api.ResolveID(request.ID))
 	var existing *database.Location
-	err := s.DB.RunInTx(ctx, func(queries *database.Queries) (err error) {
+	err := s.DB.RunInOwnerTx(ctx, principal.UserID, func(queries *database.Queries) (err error) {
 		existing, err = s.linkLocation(ctx, queries, principal.UserID, request)
 		return err
 	})
@@ -60,10 +60,6 @@ func (s *Service) ReconnectLocation(
 func (s *Service) linkLocation(
 	ctx context.Context, queries *database.Queries, ownerID uuid.UUID, request api.LocationCreate,
 ) (*database.Location, error) {
-	// The lock makes the limit and the uniqueness checks hold under concurrent requests.
-	if err := queries.LockLocationOwner(ctx, ownerID); err != nil {
-		return nil, err
-	}
 	rows, err := queries.ListLocationSummaries(ctx, ownerID)
 	if err != nil {
 		return nil, err

@@ -82,6 +82,22 @@ func (l *LinkedLocation) GetCurrent() api.Location {
 	return Decode[api.Location](l.Owner.Get(l.Path()))
 }
 
+// Reconnect sends the owner's request to reconnect the location with a new grant for hubLocationID.
+func (l *LinkedLocation) Reconnect(hubLocationID string) *Response {
+	return l.Owner.Post(l.Path()+"/reconnect", api.LocationReconnect{HubGrantID: l.server.CreateHubGrant(l.Owner, hubLocationID).ID})
+}
+
+// ListCommandLogs returns the first page of the location's command log.
+func (l *LinkedLocation) ListCommandLogs() []api.CommandLog {
+	return Decode[api.CommandLogPage](l.Owner.Get(l.Path() + "/command-logs")).Items
+}
+
+// SendCommand sends a command to tile's device through tile.
+func (c *Client) SendCommand(tile api.Tile, capability, command string, arguments ...any) *Response {
+	request := api.DeviceCommand{TileID: tile.ID, Capability: capability, Command: command, Arguments: arguments}
+	return c.Post("/devices/"+tile.DeviceID.String()+"/command", request)
+}
+
 // ListDevices returns the location's devices as the API reports them now.
 func (l *LinkedLocation) ListDevices() []api.Device {
 	return Decode[api.DeviceList](l.Owner.Get(l.Path() + "/devices")).Items

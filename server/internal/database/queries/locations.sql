@@ -20,9 +20,6 @@ JOIN locations ON locations.authorization_id = hub_authorizations.id
 JOIN connectors ON connectors.location_id = locations.id
 WHERE hub_authorizations.install_id = @install_id;
 
--- name: LockLocationOwner :exec
-SELECT FROM users WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: StartTrial :exec
 INSERT INTO trials (hub_location_id, ends_at) VALUES (@hub_location_id, @ends_at) ON CONFLICT DO NOTHING;
 

@@ -45,17 +45,6 @@ func (h *Hub) ListInstalls(locationID string) []Install {
 	return installs
 }
 
-// UpdateInstalls lets update change each install of the location, for example to invalidate a token.
-func (h *Hub) UpdateInstalls(locationID string, update func(*Install)) {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	for _, install := range h.installs {
-		if install.LocationID == locationID {
-			update(install)
-		}
-	}
-}
-
 // RevokeInstalls invalidates the access and refresh tokens of the location. It sends no event.
 func (h *Hub) RevokeInstalls(locationID string) {
 	h.mutex.Lock()
