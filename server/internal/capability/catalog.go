@@ -81,7 +81,7 @@ var catalog = []definition{
 	defineDisplayOnly(api.ControlTypeStatus, "ovenOperatingState", "machineState"),
 	defineDisplayOnly(api.ControlTypeStatus, "dishwasherOperatingState", "machineState"),
 	defineDisplayOnly(api.ControlTypeStatus, "robotCleanerMovement", "robotCleanerMovement"),
-	defineControlPart("audioTrackData", trackAttribute),
+	{id: "audioTrackData", attributes: []string{trackAttribute}, isDisplayOnly: true},
 	defineDisplayOnly(api.ControlTypeStatus, "soundSensor", "sound"),
 	defineDisplayOnly(api.ControlTypeStatus, "accelerationSensor", "acceleration"),
 	defineDisplayOnly(api.ControlTypeStatus, "airQualityHealthConcern", "airQualityHealthConcern"),

@@ -2,7 +2,6 @@ package capability
 
 import (
 	"slices"
-	"strings"
 
 	"tilelight/server/internal/hub"
 )
@@ -22,11 +21,8 @@ func SanitizeState(state hub.State) (hub.State, bool) {
 	if track, isObject := state.Value.(map[string]any); isObject && state.Attribute == trackAttribute {
 		state.Value = track["title"]
 	}
-	switch value := state.Value.(type) {
-	case float64:
-	case string:
-		// PostgreSQL rejects U+0000, with which some firmware pads strings.
-		state.Value = strings.ReplaceAll(value, "\x00", "")
+	switch state.Value.(type) {
+	case float64, string:
 	default:
 		state.Value = nil
 	}

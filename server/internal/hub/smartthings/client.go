@@ -153,7 +153,7 @@ func fetchJSON[Response any](ctx context.Context, client *Client, call request) 
 	if err != nil {
 		return response, err
 	}
-	if err := json.Unmarshal(body, &response); err != nil {
+	if err := decodeJSON(body, &response); err != nil {
 		return response, fmt.Errorf("%w: decode response of %s: %w", hub.ErrUnavailable, call.url, err)
 	}
 	return response, nil

@@ -55,6 +55,20 @@ func TestListDevicesToleratesMissingAndMalformedFields(t *testing.T) {
 	assert.Equal(t, []hub.Device{{ID: "device-1", Label: "Tag", Category: "Other", Health: hub.HealthUnknown}}, devices)
 }
 
+func TestOneMalformedDeviceDoesNotFailTheList(t *testing.T) {
+	stub := newStubAPI(t)
+	stub.addResponse(devicesRoute, http.StatusOK, `{"items":[
+		{"label":"Lamp\u0000","components":[{"capabilities":[{"id":"switch","status":{"switch":{"value":"on","unit":7}}}]}]},
+		{"label":"A\\u0000"}]}`)
+
+	devices, err := stub.client.ListDevices(t.Context(), testToken, "location-1")
+
+	require.NoError(t, err)
+	assert.Equal(t, "Lamp", devices[0].Label)
+	assert.Equal(t, "on", devices[0].States[0].Value)
+	assert.Equal(t, `A\u0000`, devices[1].Label)
+}
+
 func TestListFollowsNextLinks(t *testing.T) {
 	stub := newStubAPI(t)
 	stub.addResponse(devicesRoute, http.StatusOK, `{"items":[{"deviceId":"a"}],"_links":{"next":{"href":"ORIGIN/devices?page=1"}}}`)

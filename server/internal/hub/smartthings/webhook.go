@@ -3,7 +3,6 @@ package smartthings
 import (
 	"cmp"
 	"context"
-	"encoding/json"
 	"fmt"
 	"net/http"
 
@@ -64,7 +63,7 @@ func (c *Client) ReceiveWebhook(ctx context.Context, request hub.WebhookRequest)
 
 func parseMessage(body []byte) (messagePayload, error) {
 	var message messagePayload
-	if err := json.Unmarshal(body, &message); err != nil {
+	if err := decodeJSON(body, &message); err != nil {
 		return messagePayload{}, fmt.Errorf("%w: %w", hub.ErrInvalidMessage, err)
 	}
 	return message, nil
