@@ -7,6 +7,7 @@ import (
 	"tilelight/server/internal/httpapi"
 	"tilelight/server/internal/hub/gateway"
 	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/kiosk"
 	"tilelight/server/internal/license"
 	"tilelight/server/internal/location"
 	"tilelight/server/internal/media"
@@ -55,6 +56,10 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 	}
 	themes := &theme.Service{DB: db, Clock: clock, Publisher: publisher}
 	streams := &stream.Broker{Redis: dependencies.Redis, Clock: clock, Access: accessService, Snapshots: panels}
+	kiosks := &kiosk.Service{
+		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher, Access: accessService,
+		Accounts: accounts, AppURL: settings.AppURL,
+	}
 	shares := &share.Service{
 		DB: db, Clock: clock, Keyring: keyring, Limiter: limiter, Publisher: publisher, Access: accessService,
 		Jobs: runner, Mailer: dependencies.Mailer, AppURL: settings.AppURL,
@@ -67,6 +72,7 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 	devices.RegisterJobs(runner)
 	licenses.RegisterJobs(runner)
 	mediaService.RegisterJobs(runner)
+	kiosks.RegisterJobs(runner)
 	shares.RegisterJobs(runner)
 
 	return httpapi.Services{
@@ -78,6 +84,7 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 		Devices:   devices,
 		Licenses:  licenses,
 		Media:     mediaService,
+		Kiosks:    kiosks,
 		Shares:    shares,
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"tilelight/server/internal/access"
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/kiosk"
 )
 
 const (
@@ -22,7 +23,8 @@ const (
 func authenticate(accounts *account.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operation := getRoute(c).Operation
-		if operation.Security != nil && len(*operation.Security) == 0 {
+		isPublic := operation.Security != nil && len(*operation.Security) == 0
+		if isPublic || isScriptRequest(c) {
 			return
 		}
 		principal, err := accounts.Authenticate(c.Request.Context(), getBearerToken(c))
@@ -36,6 +38,12 @@ func authenticate(accounts *account.Service) gin.HandlerFunc {
 		}
 		c.Set(principalKey, principal)
 	}
+}
+
+// isScriptRequest reports whether the request sends a kiosk command with a scripting token. The kiosk
+// service checks that token itself.
+func isScriptRequest(c *gin.Context) bool {
+	return getRoute(c).Operation.OperationID == "sendKioskCommand" && strings.HasPrefix(getBearerToken(c), kiosk.ScriptTokenPrefix)
 }
 
 func getBearerToken(c *gin.Context) string {

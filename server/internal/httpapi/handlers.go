@@ -13,6 +13,7 @@ import (
 	"tilelight/server/internal/account"
 	"tilelight/server/internal/apperror"
 	"tilelight/server/internal/device"
+	"tilelight/server/internal/kiosk"
 	"tilelight/server/internal/license"
 	"tilelight/server/internal/location"
 	"tilelight/server/internal/media"
@@ -33,12 +34,12 @@ type Services struct {
 	Devices   *device.Service
 	Licenses  *license.Service
 	Media     *media.Service
+	Kiosks    *kiosk.Service
 }
 
 // handlers implements ServerInterface.
 type handlers struct {
 	Services
-	ServerInterface
 }
 
 // bindJSON decodes the validated body into request. On failure it aborts the request and returns false.
