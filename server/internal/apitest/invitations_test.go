@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -115,7 +116,11 @@ func TestInvitationMailSurvivesTheLossOfTheQueue(t *testing.T) {
 	t.Parallel()
 	server, panel := startWithEmptyPanel(t)
 	panel.PostShare(inviteeEmail, api.ShareRoleViewer).RequireSuccess()
-	server.Redis.FlushAll()
+	for _, key := range server.Redis.Keys() {
+		if strings.HasPrefix(key, "asynq:{default}") {
+			server.Redis.Del(key)
+		}
+	}
 
 	server.AdvanceAndRunTimer(5*time.Minute, share.DueMailTimer)
 	server.AdvanceAndRunTimer(5*time.Minute, share.DueMailTimer)

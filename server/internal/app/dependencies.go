@@ -66,6 +66,8 @@ func NewRedisClient(redisURL string) (*redis.Client, error) {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
 	options.ContextTimeoutEnabled = true
+	// While Redis is down, each write would otherwise wait through several dial backoffs.
+	options.DialerRetries = 1
 	return redis.NewClient(options), nil
 }
 

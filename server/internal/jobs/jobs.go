@@ -15,8 +15,9 @@ import (
 )
 
 const (
-	workerCount  = 10
-	timerTimeout = 10 * time.Minute
+	workerCount    = 10
+	enqueueTimeout = 5 * time.Second
+	timerTimeout   = 10 * time.Minute
 )
 
 // Timer is periodic work. Every instance runs every timer, so Run must be safe to call concurrently
@@ -69,6 +70,9 @@ func (r *Runner) Enqueue(ctx context.Context, taskType string, payload any, opti
 	if err != nil {
 		return fmt.Errorf("encode %s payload: %w", taskType, err)
 	}
+	// The task follows a committed write, so queue it even if the caller has disconnected.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
+	defer cancel()
 	_, err = r.client.EnqueueContext(ctx, asynq.NewTask(taskType, encoded), options...)
 	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) && !errors.Is(err, asynq.ErrDuplicateTask) {
 		return fmt.Errorf("enqueue %s: %w", taskType, err)
