@@ -1,5 +1,6 @@
 import { useIsFetching, useMutation, useQuery } from '@tanstack/react-query';
 import { getVerificationQueryKey } from '../services/purchaseVerification';
+import { queryClient } from '../services/queryClient';
 import { usePurchaseCompletion } from './usePurchaseCompletion';
 import { useServices } from './useServices';
 
@@ -25,15 +26,21 @@ export function useCheckout(purchaseRef, onLicensed) {
             return outcomes.includes('active') ? 'active' : (outcomes[0] ?? 'nothingToRestore');
         },
     };
-    const mutation = useMutation({ mutationFn: (actionName) => actions[actionName]() });
+    const mutationKey = ['checkout', purchaseRef];
+    const mutation = useMutation({ mutationKey, mutationFn: (actionName) => actions[actionName]() });
+
+    function runAction(actionName) {
+        // A second tap can arrive before the render that disables the button.
+        if (queryClient.isMutating({ mutationKey }) > 0) return;
+        // A callback passed to mutate is skipped after unmount, so a user who left is not navigated away.
+        mutation.mutate(actionName, { onSuccess: (outcome) => outcome === 'active' && onLicensed() });
+    }
 
     return {
         priceQuery,
         isConfirming,
         pendingActionName: mutation.isPending ? mutation.variables : null,
         outcome: mutation.isError ? 'storeError' : mutation.data,
-        // A callback passed to mutate is skipped after unmount, so a user who left is not navigated away.
-        runAction: (actionName) =>
-            mutation.mutate(actionName, { onSuccess: (outcome) => outcome === 'active' && onLicensed() }),
+        runAction,
     };
 }
