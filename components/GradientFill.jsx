@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { RADII } from '../constants/tokens';
 
 const TOP_LEFT = { x: 0, y: 0 };
@@ -18,5 +18,5 @@ export default function GradientFill({ colors, isDiagonal = false, borderRadius 
 
 const styles = StyleSheet.create({
     // On the web, a positioned element would otherwise paint over a sibling SVG icon.
-    fill: { position: 'absolute', inset: 0, zIndex: -1 },
+    fill: { position: 'absolute', inset: 0, zIndex: Platform.select({ web: -1 }) },
 });

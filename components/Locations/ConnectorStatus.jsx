@@ -14,7 +14,7 @@ const HUB_OUTAGE_EXPLANATION = "SmartThings isn't responding, so states may be o
 
 /** The connector's chip, with the action and the explanation that its state calls for. */
 export default function ConnectorStatus({ location }) {
-    const { id, connectorState, isHubReachable } = location;
+    const { id, connectorState, isHubReachable, panelCount } = location;
     const explanation = STATE_EXPLANATIONS[connectorState] ?? (!isHubReachable && HUB_OUTAGE_EXPLANATION);
     return (
         <View style={styles.status}>
@@ -23,6 +23,7 @@ export default function ConnectorStatus({ location }) {
                 {(connectorState === 'trial' || connectorState === 'expired') && (
                     <Button
                         label="Buy license"
+                        variant={connectorState === 'trial' && panelCount === 0 ? 'secondary' : 'primary'}
                         size="small"
                         onPress={() => router.navigate(`/locations/${id}/checkout`)}
                     />

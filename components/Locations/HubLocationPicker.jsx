@@ -88,7 +88,7 @@ export default function HubLocationPicker({ grant }) {
                 onPress={handleSubmit}
             />
             <AppText variant="caption" style={styles.hint}>
-                Each home is free for its first 14 days. No payment details needed.
+                Each home is free for its first 14 days.
             </AppText>
         </>
     );

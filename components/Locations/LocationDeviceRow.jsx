@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, DEFAULT_THEME, RADII } from '../../constants/tokens';
 import { createPalette, getTileColors } from '../../utils/palette';
-import { describeTileOption, joinStateText } from '../../utils/tiles/describeTile';
+import { describeTileOption } from '../../utils/tiles/describeTile';
 import ListRow from '../ListRow';
 import TileIcon from '../Tiles/TileIcon';
 
@@ -17,7 +17,7 @@ function LocationDeviceRow({ device, isFirst, isLast }) {
             <ListRow
                 accessible
                 title={device.label}
-                subtitle={joinStateText(stateText, !device.supported && 'Limited control')}
+                subtitle={stateText}
                 leading={<TileIcon iconId={iconId} size={40} color={glyph} discColor={disc} />}
                 style={!isFirst && styles.divider}
             />

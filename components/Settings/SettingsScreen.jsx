@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MAX_WIDTHS_PX, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { useTabPageLayout } from '../../hooks/useTabPageLayout';
 import AppText from '../AppText';
 import Logo from '../Logo';
@@ -27,7 +27,7 @@ export default function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-    content: { maxWidth: MAX_WIDTHS_PX.page, gap: SPACING.gutter },
+    content: { gap: SPACING.gutter },
     about: {
         flexGrow: 1,
         alignItems: 'center',

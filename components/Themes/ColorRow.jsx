@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { COLORS, FONTS, RADII, TOUCH_TARGET_PX } from '../../constants/tokens';
-import ColorPickerSheet from '../ColorPicker/ColorPickerSheet';
+import { useFormFactor } from '../../hooks/useFormFactor';
+import ColorPickerPanel from '../ColorPicker/ColorPickerPanel';
 import ErrorText from '../ErrorText';
 import ListRow from '../ListRow';
+import Sheet from '../Sheet';
 import Touchable from '../Touchable';
 
 /** A hex field and a swatch that opens the color picker. `color` is valid even while the text is not. */
@@ -15,6 +17,10 @@ export default function ColorRow({ control, name, label, color }) {
     } = useController({ control, name });
     const [isFocused, setIsFocused] = useState(false);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+    // A dialog would cover the live preview, so a wide screen expands the row instead.
+    const isExpanded = useFormFactor().isWide && isPickerOpen;
+    const picker = <ColorPickerPanel color={color} onChange={onChange} />;
 
     function handleBlur() {
         setIsFocused(false);
@@ -40,7 +46,8 @@ export default function ColorRow({ control, name, label, color }) {
             />
             <Touchable
                 aria-label={`Pick ${label.toLowerCase()} color`}
-                onPress={() => setIsPickerOpen(true)}
+                aria-expanded={isPickerOpen}
+                onPress={() => setIsPickerOpen(!isPickerOpen)}
                 style={styles.swatchTarget}
             >
                 <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -49,16 +56,14 @@ export default function ColorRow({ control, name, label, color }) {
     );
 
     return (
-        <View style={error && styles.rowInvalid}>
+        <View style={(error || isExpanded) && styles.rowExpanded}>
             <ListRow title={label} trailing={controls} style={styles.row} />
             <ErrorText>{error?.message}</ErrorText>
-            {isPickerOpen && (
-                <ColorPickerSheet
-                    title={label}
-                    color={color}
-                    onChange={onChange}
-                    onClose={() => setIsPickerOpen(false)}
-                />
+            {isExpanded && picker}
+            {isPickerOpen && !isExpanded && (
+                <Sheet title={label} revealsScreen onClose={() => setIsPickerOpen(false)}>
+                    {picker}
+                </Sheet>
             )}
         </View>
     );
@@ -66,7 +71,7 @@ export default function ColorRow({ control, name, label, color }) {
 
 const styles = StyleSheet.create({
     row: { paddingVertical: 4 },
-    rowInvalid: { paddingBottom: 10 },
+    rowExpanded: { paddingBottom: 14 },
     controls: { flexDirection: 'row', marginRight: -6 },
     input: {
         width: 104,
