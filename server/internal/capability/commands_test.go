@@ -121,7 +121,7 @@ func TestValidateArguments(t *testing.T) {
 			return capability.ValidateArguments(*findSpec(testCase.command, testCase.states...), arguments)
 		}
 		for _, encoded := range testCase.valid {
-			assert.NoError(t, validateJSON(encoded), encoded)
+			require.NoError(t, validateJSON(encoded), encoded)
 		}
 		for _, encoded := range testCase.invalid {
 			assert.ErrorContains(t, validateJSON(encoded), testCase.command, encoded)

@@ -46,7 +46,8 @@ func (s *Service) beginAttempt(ctx context.Context, principal access.Principal, 
 	}
 	// A version 7 id orders the entries that share a created_at.
 	log := database.UpsertCommandLogParams{
-		ID: uuid.Must(uuid.NewV7()), LocationID: row.Location.ID, UserID: &principal.UserID, Arguments: noArguments, CreatedAt: s.Clock.Now(),
+		ID: uuid.Must(uuid.NewV7()), LocationID: row.Location.ID, UserID: &principal.UserID,
+		Arguments: noArguments, CreatedAt: s.Clock.Now(),
 	}
 	if principal.IsPaired {
 		log.KioskName = &principal.DeviceName

@@ -46,7 +46,9 @@ func (s *Service) SendCommand(ctx context.Context, principal access.Principal, d
 		return s.logAttempt(ctx, current, apperror.NotFound("device"))
 	}
 	// A tile whose option no longer exists gets the zero Option, which has no commands.
-	option, _ := profile.FindOption(capability.AttributeKey{Component: *tile.Component, Capability: *tile.Capability, Attribute: *tile.Attribute})
+	option, _ := profile.FindOption(capability.AttributeKey{
+		Component: *tile.Component, Capability: *tile.Capability, Attribute: *tile.Attribute,
+	})
 	current.log.TargetLabel = formatTargetLabel(device.Label, profile, option.Component)
 	if err := s.checkCommand(current.grant, device, option, request); err != nil {
 		return s.logAttempt(ctx, current, err)

@@ -50,7 +50,9 @@ func StoreInventory(ctx context.Context, queries *database.Queries, inventory In
 	return capability.ListSubscriptions(descriptions), err
 }
 
-func (i Inventory) storeDevice(ctx context.Context, queries *database.Queries, device hub.Device, description capability.Description) error {
+func (i Inventory) storeDevice(
+	ctx context.Context, queries *database.Queries, device hub.Device, description capability.Description,
+) error {
 	keys := []capability.AttributeKey{healthKey}
 	for _, state := range description.States {
 		keys = append(keys, getKey(state))

@@ -49,7 +49,8 @@ func newReportBatch(locationID uuid.UUID, receivedAt time.Time, readRevision *in
 // addState ignores a state whose attribute is not in the catalog.
 func (b *reportBatch) addState(hubDeviceID string, state hub.State) {
 	if state, isKnown := capability.SanitizeState(state); isKnown {
-		b.addReport(report{reportKey: reportKey{getKey(state), hubDeviceID}, Value: state.Value, Unit: state.Unit, ChangedAt: state.ChangedAt})
+		key := reportKey{getKey(state), hubDeviceID}
+		b.addReport(report{reportKey: key, Value: state.Value, Unit: state.Unit, ChangedAt: state.ChangedAt})
 	}
 }
 

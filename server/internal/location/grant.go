@@ -54,17 +54,16 @@ func (s *Service) RedeemConsent(ctx context.Context, principal access.Principal,
 
 	grant := api.HubGrant{ID: grantID, LocationID: consent.ReconnectLocationID, HubLocations: make([]api.HubLocation, len(hubLocations))}
 	for index, hubLocation := range hubLocations {
-		grant.HubLocations[index] = api.HubLocation{
-			HubLocationID: hubLocation.ID,
-			Name:          hubLocation.Name,
-			IsLinked:      slices.ContainsFunc(linked.Items, func(location api.Location) bool { return location.HubLocationID == hubLocation.ID }),
-		}
+		isLinked := slices.ContainsFunc(linked.Items, func(location api.Location) bool { return location.HubLocationID == hubLocation.ID })
+		grant.HubLocations[index] = api.HubLocation{HubLocationID: hubLocation.ID, Name: hubLocation.Name, IsLinked: isLinked}
 	}
 	return grant, nil
 }
 
 // consumeGrant deletes the grant that request names and returns its location request.HubLocationID.
-func (s *Service) consumeGrant(ctx context.Context, queries *database.Queries, userID uuid.UUID, request api.LocationCreate) (grantedLocation, error) {
+func (s *Service) consumeGrant(
+	ctx context.Context, queries *database.Queries, userID uuid.UUID, request api.LocationCreate,
+) (grantedLocation, error) {
 	grant, err := queries.ConsumeHubGrant(ctx, database.ConsumeHubGrantParams{ID: request.HubGrantID, UserID: userID, Now: s.Clock.Now()})
 	if err != nil {
 		return grantedLocation{}, toConsentError(err)

@@ -37,7 +37,8 @@ func (s *Service) CreateLocation(ctx context.Context, principal access.Principal
 	locationID := *request.ID
 	if existing != nil {
 		locationID = existing.ID
-		s.releaseAuthorization(ctx, existing.AuthorizationID)
+		// The previous install is released last, so that its events cover the time until the new subscriptions exist.
+		defer s.releaseAuthorization(ctx, existing.AuthorizationID)
 	}
 	if err := s.syncIfDue(ctx, locationID); err != nil {
 		return api.Location{}, err
@@ -91,7 +92,9 @@ func (s *Service) linkLocation(
 	}
 }
 
-func (s *Service) insertLocation(ctx context.Context, queries *database.Queries, locationID, ownerID uuid.UUID, granted grantedLocation) error {
+func (s *Service) insertLocation(
+	ctx context.Context, queries *database.Queries, locationID, ownerID uuid.UUID, granted grantedLocation,
+) error {
 	now := s.Clock.Now()
 	if err := queries.StartTrial(ctx, database.StartTrialParams{HubLocationID: granted.ID, EndsAt: now.Add(TrialDuration)}); err != nil {
 		return err

@@ -6,7 +6,7 @@ SELECT * FROM device_states WHERE device_id = ANY(@device_ids::uuid[]) ORDER BY 
 -- revision if anything changed, and returns the changed states. The location row is locked first, so
 -- that revisions follow the order of commits and concurrent writers cannot deadlock.
 --
--- The commit does not wait for the disk, which would hold that lock ten times longer. A crash of
+-- The commit does not wait for the disk, which would hold that lock several times longer. A crash of
 -- PostgreSQL loses the webhooks of its downtime anyway, and the next sync repairs both.
 WITH locked AS (
     SELECT locations.id, locations.revision + 1 AS next_revision, locations.temperature_scale,

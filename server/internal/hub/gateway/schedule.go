@@ -22,7 +22,6 @@ const (
 	requestedSyncDelay = time.Second
 	minOutageRetry     = 5 * time.Second
 	maxOutageRetry     = 30 * time.Minute
-	enqueueTimeout     = 500 * time.Millisecond
 )
 
 // RequestSync schedules a full sync of locationID for the next few seconds.
@@ -46,8 +45,6 @@ func (s *Service) ScheduleFullSync(ctx context.Context, locationID uuid.UUID, de
 // EnqueueDelayed queues a task that runs once after delay. A failure is only logged, because the
 // periodic sync repairs whatever the task would have.
 func (s *Service) EnqueueDelayed(ctx context.Context, taskType string, payload any, delay time.Duration) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
-	defer cancel()
 	if err := s.Jobs.Enqueue(ctx, taskType, payload, asynq.MaxRetry(0), asynq.ProcessIn(delay)); err != nil {
 		slog.Warn("enqueue delayed task", "error", err)
 	}

@@ -46,6 +46,6 @@ func TestExecuteSceneChecksTheResultStatus(t *testing.T) {
 	stub.addResponse("POST /v1/scenes/scene-1/execute", http.StatusOK, `{"status":"success"}`)
 	stub.addResponse("POST /v1/scenes/scene-2/execute", http.StatusOK, `{"status":"failure"}`)
 
-	assert.NoError(t, stub.client.ExecuteScene(t.Context(), testToken, "scene-1"))
+	require.NoError(t, stub.client.ExecuteScene(t.Context(), testToken, "scene-1"))
 	assert.ErrorIs(t, stub.client.ExecuteScene(t.Context(), testToken, "scene-2"), hub.ErrRejected)
 }
