@@ -15,7 +15,7 @@ export default function BenefitList({ renewedEndMs, isRenewal }) {
             <ListRow
                 icon={CalendarCheck}
                 title={getLicensedLabel(renewedEndMs)}
-                subtitle={isRenewal ? '365 days on top of your current license' : '365 days from today'}
+                subtitle={isRenewal ? 'If you renew, adding 365 days' : 'If you buy today'}
             />
         </RowGroup>
     );

@@ -20,7 +20,7 @@ export default function CheckoutLayout({ card, children }) {
 
 const styles = StyleSheet.create({
     column: { flexGrow: 1, gap: SPACING.gap },
-    row: { flexDirection: 'row', gap: 36, minHeight: 400, marginVertical: 'auto', paddingBottom: 40 },
+    row: { flexDirection: 'row', gap: 36, minHeight: 450, marginVertical: 'auto', paddingBottom: 40 },
     card: { minHeight: 188 },
     details: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.gutter },
     half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, FONTS, RADII, SPACING } from '../../constants/tokens';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import AppText from '../AppText';
 import Card from '../Card';
 import GradientFill from '../GradientFill';
@@ -7,7 +8,7 @@ import ConnectorChip from '../Locations/ConnectorChip';
 import Logo from '../Logo';
 import Skeleton from '../Skeleton';
 
-const GRADIENT_COLORS = [`${COLORS.glow}80`, `${COLORS.glow}1A`, `${COLORS.glow}00`];
+const GRADIENT_COLORS = [`${COLORS.glow}80`, `${COLORS.glow}2E`, `${COLORS.glow}00`];
 
 function Price({ query }) {
     if (query.isPending) return <Skeleton style={styles.skeleton} />;
@@ -20,11 +21,12 @@ function Price({ query }) {
 }
 
 export default function PriceCard({ location, priceQuery }) {
+    const { isWide } = useFormFactor();
     return (
         <Card style={styles.card}>
             <GradientFill colors={GRADIENT_COLORS} isDiagonal borderRadius={RADII.card - 1} />
             <View style={styles.header}>
-                <Logo size={40} />
+                <Logo size={isWide ? 96 : 40} />
                 <ConnectorChip location={location} />
             </View>
             <View>
