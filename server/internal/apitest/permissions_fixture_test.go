@@ -36,7 +36,6 @@ func newPermissionFixture(t *testing.T) *permissionFixture {
 	f := &permissionFixture{server: server, location: location, panelID: panel.ID}
 
 	f.sessionID = testserver.Decode[api.SessionList](owner.Get("/auth/sessions")).Items[0].ID
-	f.hubGrantID = server.CreateHubGrant(owner, location.HubLocationID).ID
 	f.themeID = testserver.Decode[api.Theme](owner.Post("/themes", permissionTheme)).ID
 	f.assetID = testserver.Decode[api.MediaAsset](uploadPixel(t, owner)).ID
 	source := api.MediaSourceCreate{UploadedAssetID: &f.assetID, Fit: api.MediaFitCover}
@@ -49,6 +48,7 @@ func newPermissionFixture(t *testing.T) *permissionFixture {
 	f.removedTile = panel.AddTile(api.TileCreate{Kind: new(api.TileKindClock)})
 	owner.Delete(testserver.GetTilePath(f.removedTile)).RequireSuccess()
 
+	f.hubGrantID = server.CreateHubGrant(owner, location.HubLocationID).ID
 	f.invitation = panel.InviteUser(inviteeEmail, api.ShareRoleViewer)
 	revoked := panel.AddUser("revoked@example.test", api.ShareRoleMember)
 	owner.Delete(testserver.GetSharePath(revoked.Share)).RequireSuccess()
