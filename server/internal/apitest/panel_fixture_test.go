@@ -1,10 +1,8 @@
 package apitest
 
 import (
-	"path"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"tilelight/server/api"
@@ -43,16 +41,8 @@ func (f *panelFixture) addUnrelatedOwner() *panelFixture {
 
 // addSharedUser shares the panel with a new user, who accepts.
 func (f *panelFixture) addSharedUser(role api.ShareRole) (*testserver.Client, api.Share) {
-	user := f.server.SignIn(string(role) + "@example.test")
-	return user, f.shareWith(user, f.ID, role)
-}
-
-func (f *panelFixture) shareWith(user *testserver.Client, panelID uuid.UUID, role api.ShareRole) api.Share {
-	f.t.Helper()
-	f.owner.Post("/shares", api.ShareCreate{PanelID: panelID, InviteeEmail: user.User.Email, Role: role}).RequireSuccess()
-	require.NoError(f.t, f.server.RunTasks())
-	token := path.Base(f.server.Mailbox.GetLastMessage(user.User.Email).ActionURL)
-	return testserver.Decode[api.Share](user.Post("/shares/accept", api.ShareAcceptance{Token: token}))
+	user := f.AddUser(string(role)+"@example.test", role)
+	return user.Client, user.Share
 }
 
 func (f *panelFixture) addSpacer(x, y, w, h int) api.Tile {

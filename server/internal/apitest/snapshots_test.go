@@ -79,7 +79,7 @@ func TestLinkTileRevealsItsTargetOnlyOnceThatIsShared(t *testing.T) {
 	assert.Nil(t, events.Snapshot.Tiles[0].TargetPanelName)
 	member.Get(target.Path()).RequireError(api.ErrorCodeNotFound)
 
-	f.shareWith(member, target.ID, api.ShareRoleViewer)
+	target.AddUser(member.User.Email, api.ShareRoleViewer)
 	f.server.Clock.Advance(2 * time.Second)
 
 	assert.Equal(t, &target.ID, events.ReadSnapshot().Tiles[0].TargetPanelID)

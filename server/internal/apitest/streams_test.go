@@ -56,7 +56,7 @@ func TestRevocationClosesAStreamOnAnotherInstance(t *testing.T) {
 	viewer, share := f.addSharedUser(api.ShareRoleViewer)
 	events := f.openRemoteStream(viewer)
 
-	f.owner.Delete("/shares/" + share.ID.String()).RequireSuccess()
+	f.owner.Delete(testserver.GetSharePath(share)).RequireSuccess()
 
 	events.RequireAccessRemoved(api.AccessRemovedEventReasonRevoked)
 	viewer.Get(f.Path() + "/stream").RequireError(api.ErrorCodeNotFound)
@@ -69,7 +69,7 @@ func TestRevocationClosesAStreamWithRedisDown(t *testing.T) {
 	events := f.openRemoteStream(viewer)
 	f.server.Redis.Close()
 
-	f.owner.Delete("/shares/" + share.ID.String()).RequireSuccess()
+	f.owner.Delete(testserver.GetSharePath(share)).RequireSuccess()
 	f.server.Clock.Advance(2 * time.Second)
 
 	events.RequireAccessRemoved(api.AccessRemovedEventReasonRevoked)
@@ -129,7 +129,7 @@ func TestRoleChangeReachesAnOpenStream(t *testing.T) {
 	member, share := f.addSharedUser(api.ShareRoleMember)
 	events := member.OpenStream(f.ID)
 
-	f.owner.Patch("/shares/"+share.ID.String(), testserver.Object{"role": "viewer"}).RequireSuccess()
+	f.owner.Patch(testserver.GetSharePath(share), testserver.Object{"role": "viewer"}).RequireSuccess()
 
 	assert.Equal(t, api.RoleViewer, events.ReadSnapshot().Role)
 }
@@ -138,7 +138,7 @@ func TestStreamClosesAtItsSharesEndDate(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	member, share := f.addSharedUser(api.ShareRoleMember)
-	f.owner.Patch("/shares/"+share.ID.String(), testserver.Object{"endsAt": f.server.Clock.Now().Add(time.Hour)}).RequireSuccess()
+	f.owner.Patch(testserver.GetSharePath(share), testserver.Object{"endsAt": f.server.Clock.Now().Add(time.Hour)}).RequireSuccess()
 	events := member.OpenStream(f.ID)
 
 	f.server.Clock.Advance(time.Hour)

@@ -2,7 +2,6 @@ package starter
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -12,12 +11,14 @@ import (
 	"tilelight/server/internal/grid"
 )
 
-// preset is a grid that fills a 1280 x 800 tablet.
-type preset struct{ maxCellCount, columnCount, tileSizePx int }
-
-var (
-	presets     = []preset{{12, 4, 220}, {24, 6, 160}, {math.MaxInt, 8, 135}}
-	blankPreset = presets[1]
+const (
+	blankColumnCount = 6
+	blankTileSizePx  = 160
+	// gridHeightPx is the height below the header of a 1280 x 800 tablet.
+	gridHeightPx = 700
+	// In this range of tile sizes, a phone reflows the panel to two columns.
+	minTileSizePx = 170
+	maxTileSizePx = 220
 )
 
 var (
@@ -31,25 +32,37 @@ var (
 // arrangeItems sizes and positions items without gaps, in columnCount columns unless that is 0.
 func arrangeItems(items []item, columnCount int) Layout {
 	if len(items) == 0 {
-		return Layout{ColumnCount: cmp.Or(columnCount, blankPreset.columnCount), TileSizePx: blankPreset.tileSizePx}
+		return Layout{ColumnCount: cmp.Or(columnCount, blankColumnCount), TileSizePx: blankTileSizePx}
 	}
 	sizes := getPreferredSizes(items)
-	cellCount := countCells(sizes)
-	selected := presets[slices.IndexFunc(presets, func(candidate preset) bool { return cellCount <= candidate.maxCellCount })]
-	layout := Layout{ColumnCount: cmp.Or(columnCount, selected.columnCount), TileSizePx: selected.tileSizePx}
-
 	tilesByID := map[uuid.UUID]database.Tile{}
 	for index, size := range sizes {
 		tilesByID[size.ID] = items[index].tile
 	}
-	positions := fillRectangle(sizes, listWideningOrder(items), layout.ColumnCount)
+	columnCount = cmp.Or(columnCount, selectColumnCount(countCells(sizes)))
+	positions := fillRectangle(sizes, listWideningOrder(items), columnCount)
 	slices.SortFunc(positions, grid.ComparePositions)
+
+	fillingSizePx := gridHeightPx/countRows(positions) - SpacerPx
+	layout := Layout{ColumnCount: columnCount, TileSizePx: min(max(fillingSizePx, minTileSizePx), maxTileSizePx)}
 	for _, position := range positions {
 		tile := tilesByID[position.ID]
 		tile.ID, tile.X, tile.Y, tile.W, tile.H = position.ID, position.X, position.Y, position.W, position.H
 		layout.Tiles = append(layout.Tiles, tile)
 	}
 	return layout
+}
+
+// selectColumnCount keeps the grid in the proportions of a landscape screen.
+func selectColumnCount(cellCount int) int {
+	switch {
+	case cellCount <= 4*3:
+		return 4
+	case cellCount <= 6*4:
+		return 6
+	default:
+		return 8
+	}
 }
 
 func getPreferredSizes(items []item) []api.TilePosition {
@@ -70,11 +83,11 @@ func getPreferredSizes(items []item) []api.TilePosition {
 	return sizes
 }
 
-// listWideningOrder returns the indexes of items in the order in which they take a second column. It
-// starts with one item per group, because adjacent wide tiles leave gaps when a phone reflows them.
+// listWideningOrder returns the indexes of items in the order in which they take a second column: one
+// item of each of widenableGroups, then all from the last.
 func listWideningOrder(items []item) []int {
 	indexes := listFirstIndexes(items, widenableGroups)
-	for index := range items {
+	for index := range slices.Backward(items) {
 		indexes = append(indexes, index)
 	}
 	return indexes
@@ -119,17 +132,27 @@ func packTiles(sizes []api.TilePosition, columnCount int) []api.TilePosition {
 		if size.H > 1 && rowCount > size.H {
 			size.Y = 1
 		}
+		// A wide tile starts in an even column, so that the panel has no gaps in two columns either.
+		for !cells.CanFit(size) {
+			if size.X += size.W; size.X >= columnCount {
+				size.X, size.Y = 0, size.Y+1
+			}
+		}
 		positions[index] = cells.AddTile(size)
 	}
 	return positions
 }
 
 func isRectangle(positions []api.TilePosition, columnCount int) bool {
+	return countCells(positions) == countRows(positions)*columnCount
+}
+
+func countRows(positions []api.TilePosition) int {
 	rowCount := 0
 	for _, position := range positions {
 		rowCount = max(rowCount, position.Y+position.H)
 	}
-	return countCells(positions) == rowCount*columnCount
+	return rowCount
 }
 
 func countCells(tiles []api.TilePosition) int {

@@ -26,12 +26,24 @@ var suffixesByAttribute = map[string]string{
 // getLabel returns a label that distinguishes option from the device's default tile. It returns nil if
 // the app's default label does so, because that label also follows a renamed device.
 func getLabel(record device.Record, option capability.Option) *string {
+	if isAppliance(record) && option.Component != hub.MainComponent {
+		return findComponentLabel(record, option.Component)
+	}
 	suffix, needsSuffix := suffixesByAttribute[option.Attribute]
 	if !needsSuffix || isDefaultOption(record, option) || option.Component != hub.MainComponent ||
 		strings.HasSuffix(strings.ToLower(record.Label), strings.ToLower(suffix)) {
 		return nil
 	}
 	return new(AppendSuffix(record.Label, suffix))
+}
+
+func findComponentLabel(record device.Record, componentID string) *string {
+	for _, component := range record.Profile.Components {
+		if component.ID == componentID && component.Label != nil {
+			return new(AppendSuffix(*component.Label, ""))
+		}
+	}
+	return nil
 }
 
 // AppendSuffix returns name with suffix, truncating name so that the result is a valid name or label.

@@ -69,22 +69,6 @@ func selectOptions(devices []device.Record, isSelected func(device.Record, capab
 	return items
 }
 
-// selectRoom returns the essential tiles of a room, and its temperature and humidity if they are not among them.
-func selectRoom(devices []device.Record, roomName string) []item {
-	devices = slices.DeleteFunc(slices.Clone(devices), func(record device.Record) bool { return !isInRoom(record, roomName) })
-	items := selectOptions(devices, isEssential)
-	for _, reading := range []struct{ group, label string }{{"temperature", "Temperature"}, {"humidity", "Humidity"}} {
-		candidates := selectOptions(devices, func(record device.Record, option capability.Option) bool {
-			return getGroup(option) == reading.group && !isAppliance(record)
-		})
-		if len(candidates) > 0 && !slices.ContainsFunc(items, func(entry item) bool { return entry.group == reading.group }) {
-			candidates[0].tile.Label = &reading.label
-			items = append(items, candidates[0])
-		}
-	}
-	return items
-}
-
 func listSceneItems(sceneIDs []uuid.UUID) []item {
 	var items []item
 	for _, sceneID := range sceneIDs[:min(len(sceneIDs), maxSceneCount)] {

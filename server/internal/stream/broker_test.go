@@ -153,6 +153,17 @@ func TestStreamsCloseWhenRechecksKeepFailing(t *testing.T) {
 	f.requireEvents(subscription, "closed")
 }
 
+func TestStreamClosesWhenTheDatabaseLosesItsLatestRevisions(t *testing.T) {
+	f := newFixture(t)
+	f.store.revision.Store(5)
+	subscription := f.openStream()
+
+	f.store.revision.Store(3)
+	f.clock.Advance(recheckInterval)
+
+	f.requireEvents(subscription, "closed")
+}
+
 func TestShutdownClosesStreamsAndRefusesNewOnes(t *testing.T) {
 	f := newFixture(t)
 	subscription := f.openStream()

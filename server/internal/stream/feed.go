@@ -34,11 +34,12 @@ type feed struct {
 
 func newFeed(view access.View) *feed {
 	return &feed{
-		audience:      view.Audience,
-		locationID:    view.LocationID,
-		subscriptions: map[*Subscription]struct{}{},
-		required:      view.Version,
-		backlog:       map[int64][]api.DeviceStateEvent{},
+		audience:       view.Audience,
+		locationID:     view.LocationID,
+		subscriptions:  map[*Subscription]struct{}{},
+		required:       view.Version,
+		latestRevision: view.Version.LocationRevision,
+		backlog:        map[int64][]api.DeviceStateEvent{},
 	}
 }
 

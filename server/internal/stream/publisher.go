@@ -17,7 +17,7 @@ import (
 const (
 	// ChannelName is the Redis channel that carries every change.
 	ChannelName    = "tilelight:changes"
-	publishTimeout = 500 * time.Millisecond
+	publishTimeout = 3 * time.Second
 )
 
 // change is the message that instances exchange through Redis. One of its first four fields is set.

@@ -17,7 +17,7 @@ const (
 	recheckTimeout  = 5 * time.Second
 	// maxFailedRechecks consecutive failures close every stream, since neither its access nor its
 	// states can be confirmed.
-	maxFailedRechecks = 3
+	maxFailedRechecks = 2
 )
 
 // runRechecks compares streams with the database: all of them periodically, and those that a published
@@ -53,7 +53,7 @@ func (b *Broker) runRechecks(ctx context.Context) {
 }
 
 func (b *Broker) recheckSubscriptions(ctx context.Context, isPeriodic bool) error {
-	subscriptions := b.takeRecheckTargets(isPeriodic)
+	subscriptions, revisionsByFeed := b.takeRecheckTargets(isPeriodic)
 	if len(subscriptions) == 0 {
 		return nil
 	}
@@ -72,18 +72,41 @@ func (b *Broker) recheckSubscriptions(ctx context.Context, isPeriodic bool) erro
 			b.removeAccess(ctx, subscription)
 		}
 	}
+	b.closeRolledBackFeeds(subscriptions, views, revisionsByFeed)
 	b.applyViews(subscriptions, views, isPeriodic)
 	return nil
 }
 
-func (b *Broker) takeRecheckTargets(isPeriodic bool) []*Subscription {
+// takeRecheckTargets returns the subscriptions to check, and the latestRevision of each one's feed.
+func (b *Broker) takeRecheckTargets(isPeriodic bool) (subscriptions []*Subscription, revisionsByFeed map[*feed]int64) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	if isPeriodic {
-		return slices.Collect(maps.Keys(b.subscriptions))
+	targets := b.subscriptions
+	if !isPeriodic {
+		targets, b.pendingRechecks = b.pendingRechecks, map[*Subscription]struct{}{}
 	}
-	defer clear(b.pendingRechecks)
-	return slices.Collect(maps.Keys(b.pendingRechecks))
+	revisionsByFeed = map[*feed]int64{}
+	for subscription := range targets {
+		if subscription.feed != nil {
+			subscriptions = append(subscriptions, subscription)
+			revisionsByFeed[subscription.feed] = subscription.feed.latestRevision
+		}
+	}
+	return subscriptions, revisionsByFeed
+}
+
+// closeRolledBackFeeds closes the streams that were ahead of the database before views was read. After
+// a crash or failover, PostgreSQL can reuse revisions, whose events those streams would skip.
+func (b *Broker) closeRolledBackFeeds(subscriptions []*Subscription, views map[access.ViewKey]access.View, revisionsByFeed map[*feed]int64) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	for _, checked := range subscriptions {
+		if views[checked.key].Version.LocationRevision < revisionsByFeed[checked.feed] {
+			for subscription := range checked.feed.subscriptions {
+				b.closeSubscription(subscription, nil)
+			}
+		}
+	}
 }
 
 func (b *Broker) removeAccess(ctx context.Context, subscription *Subscription) {

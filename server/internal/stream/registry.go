@@ -1,11 +1,15 @@
 package stream
 
-import "tilelight/server/internal/access"
+import (
+	"time"
+
+	"tilelight/server/internal/access"
+)
 
 // The caller of each method in this file holds the broker's mutex.
 
 // gapTimeout is how long a committed revision may be in transit before it counts as lost.
-const gapTimeout = publishTimeout
+const gapTimeout = 500 * time.Millisecond
 
 // joinFeed adds subscription to the feed of view, and requests a snapshot for it. The feed collects
 // events from here on, so none is lost while the snapshot is read.

@@ -2,7 +2,9 @@ package stream
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -77,7 +79,13 @@ func (b *Broker) loadFeed(ctx context.Context, target *feed) {
 	b.updateFeed(target)
 }
 
-func (b *Broker) sendSnapshot(ctx context.Context, target *feed, recipients []*Subscription) error {
+func (b *Broker) sendSnapshot(ctx context.Context, target *feed, recipients []*Subscription) (err error) {
+	// The HTTP middleware does not cover this goroutine, and one panel must not stop the process.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
 	ctx, cancel := context.WithTimeout(ctx, loadTimeout)
 	defer cancel()
 	snapshot, err := b.Snapshots.LoadSnapshot(ctx, target.audience)
