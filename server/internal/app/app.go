@@ -27,26 +27,35 @@ const (
 
 // App is one server instance.
 type App struct {
-	Handler  http.Handler
-	Services httpapi.Services
-	Jobs     *jobs.Runner
-	config   config.Config
+	Handler        http.Handler
+	MetricsHandler http.Handler
+	Services       httpapi.Services
+	Jobs           *jobs.Runner
+	config         config.Config
 }
 
 // New wires an instance. It starts nothing.
 func New(dependencies Dependencies) (*App, error) {
 	runner := jobs.NewRunner(dependencies.Redis)
 	services := newServices(dependencies, runner)
+	registry := newMetricsRegistry(dependencies.DB, services.Streams)
 	handler, err := httpapi.NewRouter(services, httpapi.Options{
-		Config: dependencies.Config,
-		Clock:  dependencies.Clock,
+		Config:  dependencies.Config,
+		Clock:   dependencies.Clock,
+		Metrics: registry,
 		// Redis is not checked: without it, streams still follow changes through PostgreSQL.
 		CheckReadiness: dependencies.DB.Pool.Ping,
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: handler, Services: services, Jobs: runner, config: dependencies.Config}, nil
+	return &App{
+		Handler:        handler,
+		MetricsHandler: newMetricsHandler(registry),
+		Services:       services,
+		Jobs:           runner,
+		config:         dependencies.Config,
+	}, nil
 }
 
 // Run serves HTTP and runs the background jobs until ctx is canceled, then stops gracefully.
@@ -55,6 +64,9 @@ func (a *App) Run(ctx context.Context) error {
 	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error { return a.Services.Streams.Run(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, a.config.ListenAddress, a.Handler) })
+	if a.config.MetricsAddress != "" {
+		group.Go(func() error { return serveHTTP(ctx, a.config.MetricsAddress, a.MetricsHandler) })
+	}
 	return group.Wait()
 }
 

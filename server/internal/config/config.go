@@ -21,6 +21,7 @@ const (
 // Config holds every setting. docs/deployment.md describes each one.
 type Config struct {
 	ListenAddress      string     `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress     string     `env:"METRICS_ADDRESS"`
 	PublicURL          string     `env:"PUBLIC_URL,notEmpty"`
 	AppURL             string     `env:"APP_URL,expand" envDefault:"${PUBLIC_URL}"`
 	ExtraAppOrigins    []string   `env:"EXTRA_APP_ORIGINS"`

@@ -11,6 +11,7 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"tilelight/server/api"
 	"tilelight/server/internal/apperror"
@@ -21,8 +22,9 @@ const serverTimeHeader = "X-Server-Time"
 
 // Options holds what NewRouter needs besides the services.
 type Options struct {
-	Config config.Config
-	Clock  clockwork.Clock
+	Config  config.Config
+	Clock   clockwork.Clock
+	Metrics prometheus.Registerer
 	// CheckReadiness returns an error while the instance cannot serve requests.
 	CheckReadiness func(ctx context.Context) error
 }
@@ -42,7 +44,8 @@ func NewRouter(services Services, options Options) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequest, renderError, gin.CustomRecoveryWithWriter(nil, reportPanic), allowAppOrigins(options.Config))
+	router.Use(logRequest, recordDuration(options.Metrics), renderError, gin.CustomRecoveryWithWriter(nil, reportPanic))
+	router.Use(allowAppOrigins(options.Config))
 
 	router.GET("/healthz", func(c *gin.Context) { c.String(http.StatusOK, "ok") })
 	router.GET("/readyz", reportReadiness(options.CheckReadiness))
