@@ -36,7 +36,8 @@ func (s *Service) ScheduleFullSync(ctx context.Context, locationID uuid.UUID, de
 	if err != nil {
 		return fmt.Errorf("schedule sync of location %s: %w", locationID, err)
 	}
-	if rowCount > 0 {
+	// An overdue sync has no task until the next EnqueueDueSyncs, which an immediate request does not wait for.
+	if rowCount > 0 || delay == 0 {
 		s.EnqueueDelayed(ctx, SyncTask, locationID, delay+requestedSyncDelay)
 	}
 	return nil
