@@ -11,6 +11,9 @@ import { usePanelStore } from './panelStore';
 import { hasPinGrant, requestPin, usePinPromptStore } from './pinStore';
 import { showToast } from './toast';
 
+// The second tap of a double tap can land on the confirm button, so it starts disabled.
+const CONFIRM_DELAY_MS = 500;
+
 export const useDeviceSheetStore = createPromptStore();
 
 function isViewer() {
@@ -29,7 +32,14 @@ export async function authorizeTile(tile, { label, actionLabel, isSensitive = fa
     }
     if (tile.pinLength && !hasPinGrant(tile.id))
         return requestPin({ tileId: tile.id, title: label, actionLabel });
-    return !isSensitive || confirmAction({ title: `${actionLabel} ${label}?`, confirmLabel: actionLabel });
+    return (
+        !isSensitive ||
+        confirmAction({
+            title: `${actionLabel} ${label}?`,
+            confirmLabel: actionLabel,
+            confirmDelayMs: CONFIRM_DELAY_MS,
+        })
+    );
 }
 
 /** The connection is checked last, because it can drop while a prompt is open. */

@@ -1,8 +1,9 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import lchPlugin from 'colord/plugins/lch';
 import mixPlugin from 'colord/plugins/mix';
 
-extend([a11yPlugin, mixPlugin]);
+extend([a11yPlugin, lchPlugin, mixPlugin]);
 
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
@@ -20,8 +21,14 @@ export function mixColors(color, otherColor, ratio) {
     return colord(color).mix(otherColor, ratio).toHex();
 }
 
+export function setColorAlpha(color, alpha) {
+    return colord(color).alpha(alpha).toHex();
+}
+
+/** Removes `ratio` of the chroma, and keeps the perceived lightness. */
 export function desaturateColor(color, ratio) {
-    return mixColors(color, colord(color).grayscale(), ratio);
+    const lch = colord(color).toLch();
+    return colord({ ...lch, c: lch.c * (1 - ratio) }).toHex();
 }
 
 export function isDarkColor(color) {

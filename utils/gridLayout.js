@@ -1,8 +1,9 @@
-import { getRowCount, packTiles, sortByPosition } from './gridPacking';
+import { getRowCount, isAreaFree, packTiles, sortByPosition } from './gridPacking';
 
 const MIN_CELL_SIZE = 60;
 const MIN_CELL_SCALE = 0.7;
 const MAX_CELL_SCALE = 1.5;
+const MIN_ROW_SCALE = 0.8;
 
 /** Cells flex around `tileSizePx` to fill `availableWidth`. Below the smallest scale, columns are removed. */
 export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, availableWidth) {
@@ -12,6 +13,14 @@ export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, available
     const fillingWidth = (availableWidth + gap) / columnCount - gap;
     const cellWidth = Math.min(fillingWidth, tileSizePx * MAX_CELL_SCALE);
     return { columnCount, cellWidth, cellHeight: Math.round(Math.min(cellWidth, tileSizePx)), gap };
+}
+
+/** Shortens the rows of a grid that is slightly taller than `availableHeight`, so that a wall panel does not scroll. */
+export function fitRowHeight(metrics, tiles, availableHeight) {
+    const { cellHeight, gap } = metrics;
+    const fittingHeight = Math.floor((availableHeight + gap) / getRowCount(tiles) - gap);
+    const canFit = fittingHeight >= Math.max(MIN_CELL_SIZE, cellHeight * MIN_ROW_SCALE);
+    return canFit ? { ...metrics, cellHeight: Math.min(cellHeight, fittingHeight) } : metrics;
 }
 
 /** Edges are rounded, rather than widths, so that every gap is the same whole number of pixels. */
@@ -34,11 +43,25 @@ export function getGridSize(tiles, metrics) {
     return { width, height: Math.max(0, height) };
 }
 
+/** A tile that wraps to the next row leaves a gap, which the tile before it takes. */
+function fillRowEnds(packedTiles, columnCount) {
+    const tiles = [...packedTiles];
+    packedTiles.slice(0, -1).forEach((tile, index) => {
+        const rowEnd = { x: tile.x + tile.w, y: tile.y, w: columnCount - tile.x - tile.w, h: tile.h };
+        if (rowEnd.w > 0 && tiles[index + 1].y > tile.y && isAreaFree(tiles, rowEnd)) {
+            tiles[index] = { ...tile, w: tile.w + rowEnd.w };
+        }
+    });
+    return tiles;
+}
+
 /**
  * Returns the tiles to draw in reading order, reflowed if `columnCount` is below the panel's own.
  * Spacers are omitted: they draw nothing, and in a reflowed grid they would be arbitrary gaps.
  */
 export function arrangeTiles(tiles, panelColumnCount, columnCount) {
     const orderedTiles = sortByPosition(tiles.filter((tile) => tile.kind !== 'spacer'));
-    return columnCount < panelColumnCount ? packTiles(orderedTiles, columnCount) : orderedTiles;
+    return columnCount < panelColumnCount
+        ? fillRowEnds(packTiles(orderedTiles, columnCount), columnCount)
+        : orderedTiles;
 }

@@ -6,6 +6,7 @@ import {
     GRAPHIC_CONTRAST,
     isDarkColor,
     mixColors,
+    setColorAlpha,
     WHITE,
 } from './color';
 
@@ -18,9 +19,10 @@ function getInkColor(background) {
     return isDarkColor(background) ? WHITE : ensureContrast(mixColors(background, BLACK, 0.88), [background]);
 }
 
-function getTextColors(themeText, background) {
-    const text = ensureContrast(themeText, [background]);
-    return { text, secondaryText: ensureContrast(mixColors(text, background, 0.35), [background]) };
+function getTextColors(theme, background) {
+    const text = ensureContrast(theme.text, [background]);
+    const tintedText = mixColors(text, theme.tileOn, 0.18);
+    return { text, secondaryText: ensureContrast(mixColors(tintedText, background, 0.26), [background]) };
 }
 
 function getSolidDiscColors(disc) {
@@ -29,7 +31,7 @@ function getSolidDiscColors(disc) {
 
 function createOffColors({ theme, colorOverride, accent }) {
     const fill = colorOverride ? mixColors(theme.tileOff, colorOverride, 0.16) : theme.tileOff;
-    const { text, secondaryText } = getTextColors(theme.text, fill);
+    const { text, secondaryText } = getTextColors(theme, fill);
     const tint = colorOverride ?? accent;
     const disc = tint ? mixColors(fill, tint, 0.16) : mixColors(fill, text, 0.1);
     return {
@@ -83,7 +85,7 @@ const COLOR_FACTORIES = {
 /** Derives a panel's page colors from a theme's five. `isStale` desaturates the colors of its tiles. */
 export function createPalette(theme, isStale = false) {
     const { background } = theme;
-    const { text, secondaryText } = getTextColors(theme.text, background);
+    const { text, secondaryText } = getTextColors(theme, background);
     return {
         theme,
         isStale,
@@ -91,7 +93,7 @@ export function createPalette(theme, isStale = false) {
         background,
         text,
         secondaryText,
-        control: mixColors(background, text, 0.1),
+        control: setColorAlpha(text, 0.09),
         border: mixColors(background, text, 0.14),
         glow: theme.tileOn,
         tileColorsCache: new Map(),

@@ -5,7 +5,8 @@ import { runTileCommand } from '../../stores/tileActions';
 import { getStaleReason, isPanelReadOnly } from '../../utils/panelState';
 import { formatAge } from '../../utils/text';
 import { describeDeviceState, describeTile, joinStateText } from '../../utils/tiles/describeTile';
-import { createCommand, getAttributeState, getComponentValues } from '../../utils/tiles/deviceStates';
+import { getLastChangeTime } from '../../utils/tiles/deviceReadings';
+import { createCommand, getComponentValues } from '../../utils/tiles/deviceStates';
 import Sheet from '../Sheet';
 import ClimateControls from './ClimateControls';
 import CommandButtons from './CommandButtons';
@@ -36,7 +37,7 @@ export default function DeviceSheet({ tile, onClose }) {
 
     const { label, iconId, isUnavailable } = describeTile(tile, { device });
     const description = { ...describeDeviceState(tile, device), iconId };
-    const { updatedAt } = getAttributeState(device, tile);
+    const updatedAt = getLastChangeTime(tile, device);
     const canControl = hasControlAccess && !isUnavailable && tile.commands?.length > 0;
     const Controls = canControl ? (CONTROLS_BY_TYPE[tile.controlType] ?? StateSummary) : StateSummary;
     const controlProps = {

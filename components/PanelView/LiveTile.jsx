@@ -39,7 +39,7 @@ function getTileActions(tile, { label, tapCommand, isUnavailable }) {
 function LiveTile({ tile, scene, palette, fontScale, isReadOnly, isMotionReduced, isOffScreen, ...frame }) {
     const { device, isPending } = useTileDevice(tile);
     const description = useTileDescription(tile, { device, scene });
-    const box = getTileBox(frame.width, frame.height, fontScale);
+    const box = getTileBox(frame.width, frame.height, fontScale, tile);
     const surface = (
         <TileSurface
             tile={tile}

@@ -9,6 +9,9 @@ import { arrangeTiles, getGridMetrics, getGridSize, getTileFrame } from '../../u
 import { isPanelReadOnly } from '../../utils/panelState';
 import LiveTile from './LiveTile';
 
+// The header and the grid's padding. Measuring them would delay the first paint by a layout pass.
+const RESERVED_HEIGHT = 102;
+
 /** Mounts only the rows on and near the screen. A FlatList cannot, because tiles span rows. */
 export default function PanelGrid({ palette }) {
     const { width, height, fontScale: systemFontScale } = useWindowDimensions();
@@ -21,10 +24,15 @@ export default function PanelGrid({ palette }) {
     const [topRowIndex, setTopRowIndex] = useState(0);
 
     const availableWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
-    const metrics = useMemo(() => getGridMetrics(panel, availableWidth), [panel, availableWidth]);
+    const widthMetrics = useMemo(() => getGridMetrics(panel, availableWidth), [panel, availableWidth]);
     const arrangedTiles = useMemo(
-        () => arrangeTiles(tiles, panel.columns, metrics.columnCount),
-        [tiles, panel, metrics],
+        () => arrangeTiles(tiles, panel.columns, widthMetrics.columnCount),
+        [tiles, panel, widthMetrics],
+    );
+    const metrics = fitRowHeight(
+        widthMetrics,
+        arrangedTiles,
+        height - insets.top - insets.bottom - RESERVED_HEIGHT,
     );
 
     const rowHeight = metrics.cellHeight + metrics.gap;

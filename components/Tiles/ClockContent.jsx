@@ -26,7 +26,7 @@ export default function ClockContent({ tile, box, colors }) {
     const captionSize = fitFontSize(dateText, box.innerWidth, preferredSize);
     const captions = captionSize < MIN_DATE_SIZE ? [] : [dateText, tile.label].filter(Boolean);
     const timeSize = Math.min(
-        box.fontSize * 3.9,
+        box.fontSize * box.span * 3.9,
         box.innerWidth / (estimateTextWidth(digits) + estimateTextWidth(` ${period}`) * PERIOD_SCALE),
         box.innerHeight / LINE_HEIGHT - captions.length * captionSize,
     );

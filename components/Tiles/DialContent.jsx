@@ -10,7 +10,7 @@ export default function DialContent({ description, box, colors }) {
 
     return (
         <>
-            <View style={[styles.header, { margin: box.padding * -0.3 }]}>
+            <View style={styles.header}>
                 <TileText size={titleSize} color={colors.text} weight="semiBold" style={styles.title}>
                     {description.label}
                 </TileText>

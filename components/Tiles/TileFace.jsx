@@ -8,7 +8,7 @@ function TileFace({ tile, device, scene, palette, width, height, fontScale = 1 }
     const description = useTileDescription(tile, { device, scene });
     if (tile.kind === 'spacer') return null;
 
-    const box = getTileBox(width, height, fontScale);
+    const box = getTileBox(width, height, fontScale, tile);
     return <TileSurface tile={tile} description={description} palette={palette} box={box} />;
 }
 

@@ -1,23 +1,22 @@
-import { StyleSheet, Text } from 'react-native';
-import { FONTS } from '../../constants/tokens';
+import { StyleSheet, View } from 'react-native';
 import { UNIT_SCALE } from '../../utils/tiles/tileLayout';
 import TileText from './TileText';
 
-const THIN_SPACE = '\u2009';
-
 export default function TileValue({ value, unit, size, colors, unitScale = UNIT_SCALE }) {
     return (
-        <TileText size={size} color={colors.text} weight="bold" style={{ letterSpacing: size * -0.03 }}>
-            {value}
+        <View style={[styles.row, { gap: size * 0.08 }]}>
+            <TileText size={size} color={colors.text} weight="bold" style={{ letterSpacing: size * -0.03 }}>
+                {value}
+            </TileText>
             {unit ? (
-                <Text style={[styles.unit, { color: colors.stateText, fontSize: size * unitScale }]}>
-                    {THIN_SPACE + unit}
-                </Text>
+                <TileText size={size * unitScale} color={colors.stateText} weight="semiBold">
+                    {unit}
+                </TileText>
             ) : null}
-        </TileText>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    unit: { fontFamily: FONTS.semiBold, letterSpacing: 0 },
+    row: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { RANGES } from '../../constants/limits';
-import { arrangeTiles, getGridMetrics, getTileFrame } from '../../utils/gridLayout';
+import { arrangeTiles, fitRowHeight, getGridMetrics, getTileFrame } from '../../utils/gridLayout';
 import { isOverlapping, packTiles, sortByPosition } from '../../utils/gridPacking';
 
 const span = fc.integer(RANGES.tileSpan);
@@ -55,6 +55,23 @@ describe('grid layout', () => {
     test('every tile is kept, in the order of y, then x', () => {
         const listIds = (tiles) => sortByPosition(tiles).map(({ id }) => id);
         checkLayouts(({ storedTiles, tiles }) => expect(listIds(tiles)).toEqual(listIds(storedTiles)));
+    });
+
+    test('a reflowed tile takes the gap that the next one leaves', () => {
+        const tiles = [0, 2].map((x) => ({ x, y: 0, w: 2, h: 1 }));
+        expect(arrangeTiles(tiles, 4, 3)).toMatchObject([
+            { y: 0, w: 3 },
+            { y: 1, w: 2 },
+        ]);
+    });
+
+    test.each([
+        [2, 140],
+        [5, 130],
+        [9, 140],
+    ])('%i rows of 140 px in a height of 690 px are %i px high', (rowCount, expectedHeight) => {
+        const tiles = [{ y: rowCount - 1, h: 1 }];
+        expect(fitRowHeight({ cellHeight: 140, gap: 10 }, tiles, 690).cellHeight).toBe(expectedHeight);
     });
 
     test('a grid that fits keeps its stored positions', () => {

@@ -1,5 +1,7 @@
+import maxBy from 'lodash/maxBy';
 import { describeAttribute, getAttributeName } from './attributes';
 import { joinStateText } from './describeTile';
+import { getAttributeState } from './deviceStates';
 
 // As bare values these mean nothing to a user.
 const UNLISTED_ATTRIBUTES = ['hue', 'saturation', 'fanSpeed', 'audioTrackData'];
@@ -39,4 +41,15 @@ export function listOtherReadings(tile, device, hasControls) {
                 updatedAt: state.updatedAt,
             };
         });
+}
+
+/** Returns when the tile's attribute, or a setting among its controls, last changed. */
+export function getLastChangeTime(tile, device) {
+    const settings = (CONTROL_ATTRIBUTES[tile.controlType] ?? []).filter(
+        (attribute) => attribute !== 'temperature',
+    );
+    const timestamps = [tile.attribute, ...settings].map(
+        (attribute) => getAttributeState(device, { component: tile.component, attribute }).updatedAt,
+    );
+    return maxBy(timestamps, Date.parse);
 }

@@ -76,10 +76,10 @@ export const ENUM_ATTRIBUTES = {
     },
     smoke: {
         name: 'Smoke',
-        iconId: 'smoke-detector',
+        iconId: 'smoke-detector-variant',
         states: {
             clear: { accent: success },
-            detected: { text: 'Smoke detected', tone: 'alarm', iconId: 'smoke-detector-alert' },
+            detected: { text: 'Smoke detected', tone: 'alarm', iconId: 'smoke-detector-variant-alert' },
         },
     },
     carbonMonoxide: {

@@ -13,21 +13,24 @@ const MIN_DIAL_TILE_SIZE = 190;
 const MAX_LABEL_LINE_COUNT = 3;
 const ICON_GAP = 3;
 
-/** Returns the sizes that depend on a tile's frame alone. They grow more slowly than the frame. */
-export function getTileBox(width, height, fontScale) {
+/** Returns the sizes that depend on a tile's frame and span. Text is sized mostly by the cell, to match its neighbors. */
+export function getTileBox(width, height, fontScale, { w = 1, h = 1 } = {}) {
     const shortSide = Math.min(width, height);
-    const padding = Math.round(clamp(shortSide * 0.095, 6, 24));
+    const span = Math.min(w, h);
+    const baseSize = shortSide / span ** 0.75;
+    const padding = Math.round(clamp(baseSize * 0.095, 6, 24));
     return {
         width,
         height,
         shortSide,
+        span,
         padding,
         radius: Math.min(RADII.card, shortSide * 0.22),
         // The border takes one pixel on each side.
         innerWidth: width - 2 * (padding + 1),
         innerHeight: height - 2 * (padding + 1),
-        fontSize: Math.max(MIN_FONT_SIZE, clamp(4.5 + shortSide * 0.08, 12, 30) * fontScale),
-        badgeSize: Math.round(clamp(shortSide * 0.13, 10, 28)),
+        fontSize: Math.max(MIN_FONT_SIZE, clamp(4.5 + baseSize * 0.08, 12, 30) * fontScale),
+        badgeSize: Math.round(clamp(baseSize * 0.13, 10, 28)),
     };
 }
 
@@ -104,7 +107,7 @@ function getColumnLayout(description, box) {
         width: box.innerWidth,
         preferredHeight: maxHeight - ICON_GAP - Math.max(MIN_ICON_SIZE, preferredIconSize * 0.7),
         maxHeight: maxHeight - ICON_GAP - MIN_ICON_SIZE,
-        fontSize: box.fontSize,
+        fontSize: box.fontSize * Math.sqrt(box.span),
     });
     const labelLineCount = Math.max(1, text.labelLineCount);
     const freeHeight = maxHeight - ICON_GAP - getTextHeight({ ...text, labelLineCount });
@@ -131,11 +134,11 @@ export function hasDial(description, box) {
 
 /** Returns the frames of a dial tile's parts, relative to the tile. `steppers` is empty unless it has one setpoint. */
 export function getDialLayout({ dial }, box) {
-    const titleSize = Math.min(box.fontSize * 0.62, box.height * 0.085);
+    const titleSize = Math.min(box.fontSize * 0.88, box.height * 0.085);
     const stepperSize = Math.round(clamp(box.shortSide * 0.16, TOUCH_TARGET_PX, 72));
     const hasSteppers = dial.setpoints.length === 1;
-    const headerHeight = box.padding * 0.7 + titleSize * LINE_HEIGHT + box.shortSide * 0.04;
-    const footerHeight = box.padding * 0.6 + (hasSteppers ? stepperSize : stepperSize / 2);
+    const headerHeight = box.padding + titleSize * LINE_HEIGHT + box.shortSide * 0.05;
+    const footerHeight = box.padding + (hasSteppers ? stepperSize : stepperSize / 2);
     const freeHeight = box.height - headerHeight - footerHeight;
     // The arc is open at the bottom, so it is shorter than its diameter.
     const arcHeightRatio = 0.88;

@@ -101,11 +101,19 @@ describe('a lock or door tile', () => {
         await pressButton('Front door, Locked');
         expect(server.listCommands()).toEqual([]);
 
+        await advanceTime(500);
         await pressButton('Unlock');
         expect(getButton('Front door, Unlocking…')).toBeOnTheScreen();
 
         await server.sendValues('front-door', { lock: 'unlocked' });
         expect(getButton('Front door, Unlocked')).toBeOnTheScreen();
+    });
+
+    test('stays closed when a double tap lands on the confirm button', async () => {
+        const server = await renderPanel([buildGarageDoor('closed')]);
+        await pressButton('Garage, Closed');
+        await pressButton('Open');
+        expect(server.listCommands()).toEqual([]);
     });
 
     test('stays closed when the confirmation is canceled', async () => {
@@ -119,6 +127,7 @@ describe('a lock or door tile', () => {
         const server = await renderPanel([buildGarageDoor('closed')]);
         await pressButton('Garage, Closed');
         await server.setOnline(false);
+        await advanceTime(500);
         await pressButton('Open');
         expect(server.listCommands()).toEqual([]);
     });

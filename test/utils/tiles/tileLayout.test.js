@@ -24,7 +24,7 @@ const describeEntry = ({ tile, device }, label) => describeTile({ ...tile, label
 const span = fc.integer(RANGES.tileSpan);
 const boxes = fc
     .tuple(fc.integer(RANGES.tileSizePx), span, span, fc.integer({ min: 5, max: 20 }))
-    .map(([size, w, h, tenths]) => getTileBox(size * w, size * h, tenths / 10));
+    .map(([size, w, h, tenths]) => getTileBox(size * w, size * h, tenths / 10, { w, h }));
 const descriptions = fc
     .tuple(
         fc.constantFrom(
