@@ -12,7 +12,6 @@ import Readout from './Readout';
 
 const TRACK_HEIGHT = 236;
 const STEP_PERCENT = 5;
-const ICON_COVERED_PERCENT = 14;
 
 /**
  * A vertical slider from 0 to 100 that calls `onChange(percent, options)` on release.
@@ -24,6 +23,8 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
     const isDragging = draggedPercent !== null;
     const visiblePercent = Math.round(draggedPercent ?? percent);
     const valueText = (!isDragging && idleText) || `${visiblePercent}%`;
+
+    const gradient = `linear-gradient(${mixColors(color, COLORS.white, 0.35)}, ${color})`;
 
     useEffect(() => {
         if (!isDragging) fillPercent.set(withTiming(percent, { duration: DURATIONS_MS.medium }));
@@ -45,7 +46,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
             scheduleOnRN(setDraggedPercent, null);
         });
     const fillStyle = useAnimatedStyle(() => ({
-        transform: [{ translateY: (1 - fillPercent.get() / 100) * TRACK_HEIGHT }],
+        height: (fillPercent.get() / 100) * TRACK_HEIGHT,
     }));
 
     function handleStep(stepCount) {
@@ -67,25 +68,17 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
                     style={styles.track}
                     {...getAdjustableProps(handleStep)}
                 >
-                    <Animated.View style={[StyleSheet.absoluteFill, fillStyle]}>
-                        <View
-                            style={[
-                                styles.fill,
-                                { backgroundColor: color },
-                                getGradientStyle(
-                                    `linear-gradient(${mixColors(color, COLORS.white, 0.35)}, ${color})`,
-                                ),
-                            ]}
-                        >
+                    <View style={styles.icon}>
+                        <Icon size={26} color={COLORS.text} />
+                    </View>
+                    <Animated.View style={[styles.fillClip, fillStyle]}>
+                        <View style={[styles.fill, { backgroundColor: color }, getGradientStyle(gradient)]}>
                             <View style={styles.handle} />
                         </View>
+                        <View style={styles.icon}>
+                            <Icon size={26} color={COLORS.ink} />
+                        </View>
                     </Animated.View>
-                    <View style={styles.icon}>
-                        <Icon
-                            size={26}
-                            color={visiblePercent >= ICON_COVERED_PERCENT ? COLORS.ink : COLORS.text}
-                        />
-                    </View>
                 </View>
             </GestureDetector>
         </View>
@@ -101,6 +94,7 @@ const styles = StyleSheet.create({
         backgroundColor: COLORS.fillStrong,
         overflow: 'hidden',
     },
+    fillClip: { position: 'absolute', bottom: 0, width: '100%', overflow: 'hidden' },
     fill: { flex: 1, alignItems: 'center', paddingTop: 12 },
     handle: { width: 48, height: 4, borderRadius: RADII.capsule, backgroundColor: COLORS.white },
     icon: { position: 'absolute', bottom: 20, alignSelf: 'center' },

@@ -39,10 +39,11 @@ function lowercaseWord(word) {
 function getDefaultLabel(tile, device) {
     const componentLabel = device.components.find(({ id }) => id === tile.component)?.label;
     const needsAttributeName = tile.controlType === 'reading' && tile.attribute !== 'temperature';
-    const suffixes = [componentLabel, needsAttributeName && getAttributeName(tile.attribute)]
-        .filter((suffix) => suffix && !device.label.toLowerCase().endsWith(suffix.toLowerCase()))
-        .map(lowercaseWord);
-    return [device.label, ...suffixes].join(' ');
+    const labelWords = device.label.toLowerCase().split(' ');
+    const addedWords = [componentLabel, needsAttributeName && getAttributeName(tile.attribute)]
+        .flatMap((suffix) => (suffix ? lowercaseWord(suffix).split(' ') : []))
+        .filter((word) => /\d/.test(word) || !labelWords.includes(word.toLowerCase()));
+    return [device.label, ...addedWords].join(' ');
 }
 
 /** Describes the last reported state of `device`, whatever its health. */

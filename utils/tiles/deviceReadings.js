@@ -36,7 +36,10 @@ export function listOtherReadings(tile, device, hasControls) {
             const componentLabel = device.components.find(({ id }) => id === state.component)?.label;
             return {
                 key: `${state.component} ${state.attribute}`,
-                name: joinStateText(componentLabel, getAttributeName(state.attribute)),
+                name: joinStateText(
+                    !isOwnComponent(state) && (componentLabel ?? 'Main'),
+                    getAttributeName(state.attribute),
+                ),
                 text: describeAttribute(state).text,
                 updatedAt: state.updatedAt,
             };

@@ -68,9 +68,10 @@ function fitText(description, { width, preferredHeight, maxHeight, fontSize }) {
     }
     const text = measureText(description, width, minFontSize);
     const availableLineCount = Math.floor((maxHeight / LINE_HEIGHT - text.stateSize) / text.labelSize);
-    const brokenLineCount = Math.ceil((estimateTextWidth(description.label) * text.labelSize) / width);
-    const neededLineCount = Number.isFinite(text.labelLineCount) ? text.labelLineCount : brokenLineCount;
-    return { ...text, labelLineCount: Math.min(neededLineCount, availableLineCount, MAX_LABEL_LINE_COUNT) };
+    return {
+        ...text,
+        labelLineCount: Math.min(text.labelLineCount, availableLineCount, MAX_LABEL_LINE_COUNT),
+    };
 }
 
 function getCompactLayout(description, box) {

@@ -15,6 +15,7 @@ const IDENTIFIER_NAMES = {
     energysaveheat: 'Eco heat',
     fanonly: 'Fan only',
     followschedule: 'Schedule',
+    std: 'Standard',
     wind: 'Fan',
 };
 
