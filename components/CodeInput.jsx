@@ -51,7 +51,7 @@ export default function CodeInput({
                     containerStyle: styles.boxes,
                     pinCodeContainerStyle: styles.box,
                     disabledPinCodeContainerStyle: styles.boxDisabled,
-                    pinCodeTextStyle: styles.digit,
+                    pinCodeTextStyle: [styles.digit, isSecure && styles.bullet],
                 }}
             />
             <ErrorText isCentered>{error}</ErrorText>
@@ -73,4 +73,5 @@ const styles = StyleSheet.create({
     },
     boxDisabled: { opacity: 0.45 },
     digit: { color: COLORS.text, fontFamily: FONTS.semiBold, fontSize: 26 },
+    bullet: { fontSize: 44 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII, TOUCH_TARGET_PX } from '../constants/tokens';
+import { RADII } from '../constants/tokens';
 import AppText from './AppText';
 import Card from './Card';
 import MenuButton from './MenuButton';
@@ -27,11 +27,15 @@ export default function PreviewCard({ title, subtitle, onMenuPress, style, child
                 <View aria-hidden style={styles.preview}>
                     {children}
                 </View>
-                <View style={[styles.caption, onMenuPress && styles.captionBesideMenu]}>
+                <View style={styles.caption}>
                     <AppText variant="label" numberOfLines={2}>
                         {title}
                     </AppText>
-                    <AppText variant="caption" numberOfLines={2}>
+                    <AppText
+                        variant="caption"
+                        numberOfLines={2}
+                        style={onMenuPress && styles.subtitleBesideMenu}
+                    >
                         {subtitle}
                     </AppText>
                 </View>
@@ -46,6 +50,6 @@ const styles = StyleSheet.create({
     target: { flexGrow: 1, padding: 6, borderRadius: RADII.card },
     preview: { aspectRatio: PREVIEW_ASPECT_RATIO, overflow: 'hidden', borderRadius: RADII.row },
     caption: { padding: 9, paddingBottom: 8 },
-    captionBesideMenu: { paddingRight: TOUCH_TARGET_PX - 12 },
-    menuButton: { position: 'absolute', right: 0, bottom: 10 },
+    subtitleBesideMenu: { paddingRight: 16 },
+    menuButton: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -4,7 +4,7 @@ export const useConfirmationStore = createPromptStore();
 
 /**
  * @param {{title: string, message?: string, confirmLabel: string, cancelLabel?: string,
- *     isDestructive?: boolean}} options
+ *     isDestructive?: boolean, confirmDelayMs?: number}} options
  * @returns {Promise<boolean>} Whether the user confirmed.
  */
 export function confirmAction(options) {

@@ -1,24 +1,9 @@
 import { useConfirmationStore } from '../../stores/confirmation';
 import { useVerificationStore } from '../../stores/verification';
-import Button from '../Button';
 import { createDeferredComponent } from '../createDeferredComponent';
-import Dialog from '../Dialog';
+import ConfirmationDialog from './ConfirmationDialog';
 
 const VerificationSheet = createDeferredComponent('VerificationSheet');
-
-function ConfirmationDialog({ prompt, onClose }) {
-    const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = prompt;
-    return (
-        <Dialog title={title} message={message} onClose={() => onClose(false)}>
-            <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={() => onClose(true)}
-            />
-            <Button label={cancelLabel} variant="secondary" onPress={() => onClose(false)} />
-        </Dialog>
-    );
-}
 
 /** Renders the prompts that `confirmAction` and `requestVerification` open. */
 export default function PromptHost() {

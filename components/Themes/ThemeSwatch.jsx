@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     swatch: { position: 'absolute', inset: 0, gap: 5, padding: 9 },
     row: { flex: 1, flexDirection: 'row', gap: 5 },
     tile: { justifyContent: 'space-between', padding: 7, borderRadius: TILE_RADIUS_PX, borderWidth: 1 },
-    disc: { width: 14, height: 14, borderRadius: RADII.capsule },
+    disc: { alignSelf: 'flex-start', height: '48%', aspectRatio: 1, borderRadius: RADII.capsule },
     textLine: { width: '64%', height: 3, borderRadius: RADII.capsule, opacity: 0.85 },
 });

@@ -19,10 +19,10 @@ function ScreenWithSheet() {
     );
 }
 
-function openConfirmation() {
+function openConfirmation(options) {
     let result;
     act(() => {
-        result = confirmAction({ title: 'Delete it?', confirmLabel: 'Delete' });
+        result = confirmAction({ title: 'Delete it?', confirmLabel: 'Delete', ...options });
     });
     return result;
 }
@@ -65,6 +65,15 @@ test('a confirmation resolves to true when its button is pressed', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
 
     await expect(result).resolves.toBe(true);
+});
+
+test('a delayed confirmation ignores the second tap of a double tap', async () => {
+    openConfirmation({ confirmDelayMs: 500 });
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+
+    await advanceTime(500);
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
 });
 
 test('a long drag on the handle closes the sheet', async () => {
