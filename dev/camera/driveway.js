@@ -42,7 +42,7 @@ function drawScene(now, isCloseUp) {
         <rect x="425" y="274" width="42" height="38" rx="4" fill="#FFD27A" fill-opacity="${0.93 + 0.07 * Math.sin(timeSec * 2)}"/>
         <rect x="513" y="290" width="38" height="76" rx="4" fill="#F7B25C"/>
         </g>
-        <text x="${WIDTH / 2}" y="84" text-anchor="middle" font-family="monospace" font-size="16" fill="#EDEDF5" fill-opacity=".8">${format(now, 'yyyy-MM-dd HH:mm:ss')}</text>
+        <text x="${WIDTH / 2}" y="116" text-anchor="middle" font-family="monospace" font-size="16" fill="#EDEDF5" fill-opacity=".8">${format(now, 'yyyy-MM-dd HH:mm:ss')}</text>
     </svg>`;
 }
 
