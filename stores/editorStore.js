@@ -116,7 +116,10 @@ function createEditorStore(initialSnapshot) {
         undo: () => revertLastEntry('undoStack', 'redoStack'),
         redo: () => revertLastEntry('redoStack', 'undoStack'),
         receiveSnapshot: (snapshot) => updateDraft({ snapshot: getNewerSnapshot(snapshot) }),
-        open: () => setState({ isOpen: true }),
+        open() {
+            setState({ isOpen: true });
+            if (getState().savedOperations.length > 0) confirmSavedOperations();
+        },
         close() {
             setState({ isOpen: false, undoStack: [], redoStack: [] });
             useEditorPinStore.getState().close(false);

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MAX_WIDTHS_PX, RADII, SHADOWS, SPACING } from '../../constants/tokens';
+import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import ViewModeButton from './ViewModeButton';
@@ -11,29 +12,36 @@ import ViewModeButton from './ViewModeButton';
 export const TOOLBAR_HEIGHT_PX = 62;
 
 export default function EditorToolbar({ selectedTile, isListView, bottom, handlers }) {
-    const tileButtonProps = { variant: 'plain', disabled: !selectedTile };
     return (
         <View style={[styles.frame, { bottom }]}>
             <View role="toolbar" style={styles.toolbar}>
-                <IconButton
-                    icon={Pencil}
-                    label="Edit tile"
-                    onPress={() => handlers.onEditTile(selectedTile)}
-                    {...tileButtonProps}
-                />
-                <IconButton
-                    icon={Copy}
-                    label="Duplicate tile"
-                    onPress={() => handlers.onCommand('duplicate', selectedTile)}
-                    {...tileButtonProps}
-                />
-                <IconButton
-                    icon={Trash}
-                    label="Remove tile"
-                    color={COLORS.error}
-                    onPress={() => handlers.onCommand('remove', selectedTile)}
-                    {...tileButtonProps}
-                />
+                {selectedTile ? (
+                    <>
+                        <IconButton
+                            icon={Pencil}
+                            label="Edit tile"
+                            onPress={() => handlers.onEditTile(selectedTile)}
+                            variant="plain"
+                        />
+                        <IconButton
+                            icon={Copy}
+                            label="Duplicate tile"
+                            onPress={() => handlers.onCommand('duplicate', selectedTile)}
+                            variant="plain"
+                        />
+                        <IconButton
+                            icon={Trash}
+                            label="Remove tile"
+                            color={COLORS.error}
+                            onPress={() => handlers.onCommand('remove', selectedTile)}
+                            variant="plain"
+                        />
+                    </>
+                ) : (
+                    <AppText variant="caption" style={styles.hint}>
+                        {'Tap a tile to edit,\nhold to move it'}
+                    </AppText>
+                )}
                 <ViewModeButton variant="plain" isListView={isListView} onPress={handlers.onToggleView} />
                 <Button label="Add tile" icon={Plus} size="small" onPress={handlers.onOpenAddSheet} />
             </View>
@@ -49,6 +57,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         pointerEvents: 'box-none',
     },
+    hint: { flex: 1, paddingLeft: 14 },
     toolbar: {
         width: '100%',
         minWidth: 310,

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,11 +20,14 @@ import EditorToolbar, { TOOLBAR_HEIGHT_PX } from './EditorToolbar';
 import TileList from './TileList';
 
 const DOCKED_MIN_WIDTH_PX = 1020;
+/** The share of a phone's screen that tile settings cover. The grid scrolls the tile above them. */
+const SHEET_HEIGHT_RATIO = 0.6;
 
 export default function PanelEditor({ onDone }) {
-    const { width, isWide } = useFormFactor();
+    const { width, height, isWide } = useFormFactor();
     const isDocked = width >= DOCKED_MIN_WIDTH_PX;
     const isOnline = useIsOnline();
+    const isUnreachable = usePanelStore((state) => state.connection === 'unreachable');
     const editor = usePanelEditor();
     const interaction = useEditorInteraction(editor, isDocked);
     const { selectedTile, isListView, handlers } = interaction;
@@ -33,20 +37,23 @@ export default function PanelEditor({ onDone }) {
     const palette = useMemo(() => createPalette(theme), [theme]);
 
     const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+    const toolbarClearance = isDocked ? 0 : TOOLBAR_HEIGHT_PX + SPACING.gap;
+    const isUnderSheet = !isWide && selectedTile && interaction.sheet?.name === 'tile';
     const TileView = isListView ? TileList : EditorCanvas;
 
     return (
         <>
             <Screen backgroundColor={palette.background} glowColor={palette.glow}>
+                <StatusBar style={palette.isDark ? 'light' : 'dark'} />
                 <EditorHeader
                     editor={editor}
                     palette={palette}
-                    isCompact={!isWide}
+                    isCompact={!isDocked}
                     isListView={isListView}
                     handlers={handlers}
                     onDone={onDone}
                 />
-                {(!isOnline || editor.saveStatus === 'retrying') && (
+                {(!isOnline || isUnreachable || editor.saveStatus === 'retrying') && (
                     <Banner
                         style={styles.banner}
                         icon={CloudOff}
@@ -57,11 +64,13 @@ export default function PanelEditor({ onDone }) {
                 <TileView
                     draft={editor.draft}
                     palette={palette}
-                    bottomPadding={bottomInset + (isWide ? 0 : TOOLBAR_HEIGHT_PX + SPACING.gap)}
+                    bottomPadding={
+                        bottomInset + (isUnderSheet ? height * SHEET_HEIGHT_RATIO : toolbarClearance)
+                    }
                     selectedTileId={selectedTile?.id ?? null}
                     handlers={handlers}
                 />
-                {!isWide && (
+                {!isDocked && (
                     <EditorToolbar
                         selectedTile={selectedTile}
                         isListView={isListView}

@@ -35,7 +35,7 @@ export function useScrollAxis(axis, { viewportLength, gridLength, startPadding, 
             scrollBy(Math.min(position - startPadding, endOverflow));
         }
 
-        return { offset, viewportLength, scrollBy, getViewportPosition, scrollIntoView };
+        return { offset, viewportLength, endPadding, scrollBy, getViewportPosition, scrollIntoView };
     }, [axis, ref, offset, viewportLength, gridLength, startPadding, endPadding]);
 
     return { controller, scrollViewProps: { ref, onScroll, scrollEventThrottle: 16 } };

@@ -1,11 +1,11 @@
-import clamp from 'lodash/clamp';
 import { RANGES } from '../../constants/limits';
-import { TOUCH_TARGET_PX } from '../../constants/tokens';
 import { getGridMetrics, getTileFrame } from '../gridLayout';
 import { getTileBox } from '../tiles/tileLayout';
 
 /** The share of `tileSizePx` that cells keep before the whole grid is scaled down instead. */
 const COMPACT_CELL_SCALE = 0.8;
+/** Keeps labels legible, and the smallest cell as large as a touch target. */
+const MIN_LEGIBLE_SCALE = 0.75;
 
 function getUnscaledMetrics(panel, availableWidth) {
     const metrics = getGridMetrics(panel, availableWidth);
@@ -16,20 +16,20 @@ function getUnscaledMetrics(panel, availableWidth) {
 
 /**
  * Returns grid metrics that always have all of the panel's columns. Where Panel View would reflow, the
- * grid is scaled to `availableWidth`, though never below touch target size and not while `isZoomed`.
+ * grid is scaled to `availableWidth`, but below MIN_LEGIBLE_SCALE only while `isZoomedOut`.
  */
-export function getCanvasMetrics(panel, availableWidth, isZoomed) {
+export function getCanvasMetrics(panel, availableWidth, isZoomedOut) {
     const { cellWidth, cellHeight, gap } = getUnscaledMetrics(panel, availableWidth);
     const gridWidth = panel.columns * (cellWidth + gap) - gap;
-    const fittingScale = clamp(availableWidth / Math.floor(gridWidth), TOUCH_TARGET_PX / cellWidth, 1);
-    const scale = isZoomed ? 1 : fittingScale;
+    const fittingScale = Math.min(1, availableWidth / Math.floor(gridWidth));
+    const scale = isZoomedOut ? fittingScale : Math.max(fittingScale, MIN_LEGIBLE_SCALE);
     return {
         columnCount: panel.columns,
         cellWidth: cellWidth * scale,
         cellHeight: cellHeight * scale,
         gap: gap * scale,
         scale,
-        canZoom: fittingScale < 1,
+        canZoom: fittingScale < MIN_LEGIBLE_SCALE,
     };
 }
 

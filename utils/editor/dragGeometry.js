@@ -27,7 +27,9 @@ export function findDragTarget(targets, selectedTileId, point) {
             left + width - RESIZE_HANDLE_INSET_PX - point.x,
             top + height - RESIZE_HANDLE_INSET_PX - point.y,
         );
-        if (handleDistance <= RESIZE_HANDLE_RADIUS_PX) return { mode: 'resize', target: selectedTarget };
+        // Most of a very small tile must stay available for moving it.
+        const handleRadius = Math.min(RESIZE_HANDLE_RADIUS_PX, Math.max(width, height) / 3);
+        if (handleDistance <= handleRadius) return { mode: 'resize', target: selectedTarget };
     }
     const target = targets.find(
         ({ frame: { left, top, width, height } }) =>

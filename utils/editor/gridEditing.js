@@ -1,9 +1,16 @@
 import clamp from 'lodash/clamp';
-import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { RANGES } from '../../constants/limits';
-import { findFreeCell, isAreaFree, isOverlapping, packTiles, sortByPosition } from '../gridPacking';
+import {
+    findFreeCell,
+    getRowCount,
+    isAreaFree,
+    isOverlapping,
+    packTiles,
+    sortByPosition,
+} from '../gridPacking';
 
 /** How far, in cells, a displaced tile may jump to a free area other than the vacated one. */
 const MAX_DISPLACEMENT = 2;
@@ -18,7 +25,7 @@ function getDistance(a, b) {
     return Math.abs(a.x - b.x) + Math.abs(a.y - b.y);
 }
 
-/** Returns `tile` at the closest free position that is nearby or in `vacatedArea`, if there is one. */
+/** Returns `tile` at a free position nearby or in `vacatedArea`, if any. It avoids adding a row. */
 function findNearbyPosition(tile, obstacles, vacatedArea, columnCount) {
     const rows = [
         ...range(tile.y - MAX_DISPLACEMENT, tile.y + MAX_DISPLACEMENT + 1),
@@ -29,7 +36,9 @@ function findNearbyPosition(tile, obstacles, vacatedArea, columnCount) {
         .flatMap((y) => range(columnCount - tile.w + 1).map((x) => ({ ...tile, x, y })))
         .filter((area) => getDistance(area, tile) <= MAX_DISPLACEMENT || isOverlapping(area, vacatedArea))
         .filter((area) => isAreaFree(obstacles, area));
-    return minBy(candidates, (area) => getDistance(area, tile));
+    const rowCount = getRowCount([...obstacles, vacatedArea]);
+    const isInNewRow = (area) => area.y + area.h > rowCount;
+    return sortBy(candidates, [isInNewRow, (area) => getDistance(area, tile)])[0];
 }
 
 /** Moves each of `tiles` down until it clears `fixedTile` and every tile above it. */

@@ -1,6 +1,9 @@
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { GENERAL_ICON_IDS, ICON_SUGGESTIONS } from '../../constants/iconSuggestions';
 import { hasEveryWord, normalizeSearchText } from '../search';
+
+const HOUSEHOLD_TAG = 'Home Automation';
 
 /** Returns icons that suit `tile`, starting with its default icon. */
 export function getSuggestedIconIds({ controlType, attribute, kind }, defaultIconId) {
@@ -8,9 +11,10 @@ export function getSuggestedIconIds({ controlType, attribute, kind }, defaultIco
     return uniq([defaultIconId, ...(iconIds ?? []), ...GENERAL_ICON_IDS]);
 }
 
-/** Prepares the `[name, aliases, tags]` rows of the icon index for `searchIcons`. */
+/** Prepares the `[name, aliases, tags]` rows of the icon index for `searchIcons`, household icons first. */
 export function createIconEntries(iconIndex) {
-    return iconIndex.map(([iconId, aliases, tags]) => ({
+    const rows = sortBy(iconIndex, ([, , tags]) => !tags.includes(HOUSEHOLD_TAG));
+    return rows.map(([iconId, aliases, tags]) => ({
         iconId,
         names: [iconId, ...aliases].join(' '),
         keywords: [iconId, ...aliases, ...tags].join(' ').toLowerCase(),

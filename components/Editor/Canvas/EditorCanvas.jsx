@@ -13,15 +13,15 @@ const SPARE_ROW_COUNT = 2;
 
 export default function EditorCanvas({ draft, palette, bottomPadding, selectedTileId, handlers }) {
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
-    const [isZoomed, setIsZoomed] = useState(false);
+    const [isZoomedOut, setIsZoomedOut] = useState(false);
     const transitionMs = useReducedMotion() ? 0 : DURATIONS_MS.medium;
     const { columns, tileSizePx, spacerPx, fontScale } = draft.panel;
     const availableWidth = viewport.width - 2 * SPACING.gutter;
 
     const appearance = useMemo(() => {
-        const metrics = getCanvasMetrics({ columns, tileSizePx, spacerPx }, availableWidth, isZoomed);
+        const metrics = getCanvasMetrics({ columns, tileSizePx, spacerPx }, availableWidth, isZoomedOut);
         return { metrics, palette, fontScale, transitionMs };
-    }, [columns, tileSizePx, spacerPx, availableWidth, isZoomed, palette, fontScale, transitionMs]);
+    }, [columns, tileSizePx, spacerPx, availableWidth, isZoomedOut, palette, fontScale, transitionMs]);
     const { cellHeight, gap, canZoom } = appearance.metrics;
     const visibleRowCount = Math.floor((viewport.height - bottomPadding) / (cellHeight + gap));
 
@@ -45,10 +45,10 @@ export default function EditorCanvas({ draft, palette, bottomPadding, selectedTi
             {viewport.width > 0 && canZoom && (
                 <View style={[styles.zoom, { bottom: bottomPadding }]}>
                     <IconButton
-                        icon={isZoomed ? ZoomOut : ZoomIn}
-                        label={isZoomed ? 'Zoom out' : 'Zoom in'}
+                        icon={isZoomedOut ? ZoomIn : ZoomOut}
+                        label={isZoomedOut ? 'Zoom in' : 'Show all columns'}
                         backgroundColor={COLORS.dialog}
-                        onPress={() => setIsZoomed(!isZoomed)}
+                        onPress={() => setIsZoomedOut(!isZoomedOut)}
                     />
                 </View>
             )}

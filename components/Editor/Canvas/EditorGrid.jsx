@@ -34,14 +34,17 @@ export default function EditorGrid({ tiles, rowCount, selectedTileId, appearance
         drag?.mode === 'move' ? previewTiles.find(({ id }) => id === drag.target.id) : undefined;
     const selectedTarget = targets.find(({ id }) => id === selectedTileId);
 
-    // A tile that is added, or moved by keyboard, can end up outside the viewport.
+    // A tile that is added, or moved by keyboard, can end up outside the viewport or under a sheet.
     const revealSelectedTile = useEffectEvent(() => {
         if (!selectedTarget || drag) return;
         const { left, top, width, height } = selectedTarget.frame;
         scheduleOnUI(scroll.x.scrollIntoView, left, width);
         scheduleOnUI(scroll.y.scrollIntoView, top, height);
     });
-    useEffect(() => revealSelectedTile(), [selectedTileId, selectedTarget?.x, selectedTarget?.y]);
+    useEffect(
+        () => revealSelectedTile(),
+        [selectedTileId, selectedTarget?.x, selectedTarget?.y, scroll.y.endPadding],
+    );
 
     return (
         <View ref={gridRef}>

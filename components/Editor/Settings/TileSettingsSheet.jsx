@@ -62,7 +62,7 @@ export default function TileSettingsSheet({ tile, panel, theme, actions, isDocke
             subtitle={joinStateText(subject.device?.roomName, subject.device?.label ?? defaults.label)}
             isDocked={isDocked}
             revealsScreen
-            footer={footer}
+            footer={isDocked && footer}
             onClose={onClose}
         >
             {hasSetting('label') && (

@@ -37,6 +37,7 @@ describe('placeTile', () => {
             { y: 3 },
             ['GB', 'CD', 'EF', 'AH', 'IJ', 'KL'],
         ],
+        ['swaps rather than adding a row', ['AB', 'CD', 'EF'], { y: 2 }, ['EB', 'CD', 'AF']],
         ['moves a neighbor aside to the closest free cell', ['A..B.'], { x: 3 }, ['..BA.']],
         ['moves two small neighbors into the vacated area', ['AA', 'BC', 'DE'], { y: 1 }, ['BC', 'AA', 'DE']],
         [
