@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { packTiles } from '../../utils/gridPacking';
 import { layoutThumbnail, THUMBNAIL_SIZE } from '../../utils/thumbnailLayout';
 
