@@ -3,13 +3,13 @@ import { SPACING } from '../../constants/tokens';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import FormScrollView from '../FormScrollView';
 
-const MAX_WIDTH_PX = 860;
+export const CHECKOUT_WIDTH_PX = 860;
 
 /** `card` is above `children` on a phone, and beside them on a wide screen. */
 export default function CheckoutLayout({ card, children }) {
     const { isWide } = useFormFactor();
     return (
-        <FormScrollView maxWidth={MAX_WIDTH_PX}>
+        <FormScrollView maxWidth={CHECKOUT_WIDTH_PX}>
             <View style={isWide ? styles.row : styles.column}>
                 <View style={[styles.card, isWide && styles.half]}>{card}</View>
                 <View style={[styles.details, isWide && styles.half]}>{children}</View>
