@@ -31,7 +31,10 @@ SELECT panel_grants.session_id, panel_grants.panel_id, panel_grants.role, sqlc.e
             AND target_grants.session_id = panel_grants.session_id AND target_grants.ends_at > @now
         ORDER BY tiles.target_panel_id
     )::uuid[] AS linked_panel_ids
-FROM (SELECT unnest(@session_ids::uuid[]) AS session_id, unnest(@panel_ids::uuid[]) AS panel_id) AS requested
+FROM (
+    -- The subqueries hide the array lengths, so PostgreSQL reuses one plan. Planning costs far more than one lookup.
+    SELECT unnest((SELECT @session_ids::uuid[])) AS session_id, unnest((SELECT @panel_ids::uuid[])) AS panel_id
+) AS requested
 JOIN panel_grants ON panel_grants.session_id = requested.session_id AND panel_grants.panel_id = requested.panel_id
 JOIN panels ON panels.id = panel_grants.panel_id
 JOIN locations ON locations.id = panels.location_id
