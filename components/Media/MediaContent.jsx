@@ -3,6 +3,7 @@ import { useMediaFeed } from '../../hooks/media/useMediaFeed';
 import { useMediaSource } from '../../hooks/media/useMediaSource';
 import { useMediaViewerStore } from '../../stores/mediaStore';
 import { getMediaNotice } from '../../utils/tiles/mediaStatus';
+import { getTileBox } from '../../utils/tiles/tileLayout';
 import StateContent from '../Tiles/StateContent';
 import TileText from '../Tiles/TileText';
 import MediaNotice from './MediaNotice';
@@ -11,7 +12,13 @@ import MediaPicture from './MediaPicture';
 const MIN_LABELED_SIDE_PX = 76;
 const MIN_NOTICE_SIDE_PX = 170;
 
-function renderNotice(notice, { description, box, colors }) {
+/** Text on a picture has the size that it has on a one-cell tile, so that it covers little of the picture. */
+function getCellBox({ w, h }, { width, height, fontSize }) {
+    const fontScale = fontSize / getTileBox(width, height, 1).fontSize;
+    return getTileBox(width / w, height / h, fontScale);
+}
+
+function renderNotice(notice, { description, box, cellBox, colors }) {
     if (box.shortSide < MIN_NOTICE_SIDE_PX) {
         const text = notice.shortText ?? notice.title;
         const iconId = notice.iconId ?? description.iconId;
@@ -23,7 +30,7 @@ function renderNotice(notice, { description, box, colors }) {
             />
         );
     }
-    const fontSize = Math.min(box.fontSize, box.shortSide / 14);
+    const fontSize = Math.min(cellBox.fontSize, box.shortSide / 14);
     return (
         <>
             <MediaNotice notice={notice} fontSize={fontSize} colors={colors} />
@@ -41,15 +48,17 @@ export default function MediaContent({ tile, description, box, colors, isOffScre
     // Many cameras serve one client at a time, so tiles yield to the full-screen viewer.
     const isCovered = useMediaViewerStore((state) => state.prompt !== null);
     const feed = useMediaFeed(source, isFocused && !isOffScreen && !isCovered);
+    const cellBox = getCellBox(tile, box);
 
-    if (!feed.frame) return renderNotice(getMediaNotice(source, feed.failure), { description, box, colors });
+    if (!feed.frame)
+        return renderNotice(getMediaNotice(source, feed.failure), { description, box, cellBox, colors });
     return (
         <MediaPicture
             source={source}
             feed={feed}
             label={box.shortSide >= MIN_LABELED_SIDE_PX && tile.label}
-            fontSize={Math.min(box.fontSize, box.shortSide / 6)}
-            padding={box.padding}
+            fontSize={Math.min(cellBox.fontSize, box.shortSide / 6)}
+            padding={cellBox.padding}
             radius={box.radius - 1}
             maxBadgeWidth={box.innerWidth}
         />

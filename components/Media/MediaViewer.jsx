@@ -59,7 +59,7 @@ export default function MediaViewer({ tile, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    viewer: { flex: 1, backgroundColor: COLORS.page },
+    viewer: { flex: 1, backgroundColor: MEDIA_COLORS.letterbox },
     top: { position: 'absolute', top: 0, left: 0, right: 0 },
     header: {
         flexDirection: 'row',

@@ -7,6 +7,7 @@ import { runWithIdleTimeout, waitForDelay } from './idleTimeout';
 const LOAD_TIMEOUT_MS = 30_000;
 // An <img> reports nothing when its stream stalls, so only reconnecting shows that the camera is alive.
 const STREAM_DURATION_MS = 30_000;
+const STREAM_CHECK_INTERVAL_MS = 1_000;
 // HTTP/1.1 allows six connections per host. Further streams take single frames over the other two.
 const MAX_STREAMS_PER_ORIGIN = 4;
 
@@ -68,29 +69,39 @@ async function loadStill({ url, refreshSec }, signal) {
     return loadImage(addUniqueFragment(url), signal);
 }
 
-function copyCurrentFrame(image) {
-    const canvas = Object.assign(document.createElement('canvas'), {
-        width: image.naturalWidth,
-        height: image.naturalHeight,
-    });
-    canvas.getContext('2d').drawImage(image, 0, 0);
-    return canvas;
+function copyCurrentFrame(image, canvas) {
+    if (image.naturalWidth > 0) canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
+}
+
+/** When a connection breaks, Chrome empties the <img> and fires no event. `canvas` keeps the last frame. */
+async function waitForStreamEnd(image, canvas, signal) {
+    for (let elapsedMs = 0; elapsedMs < STREAM_DURATION_MS; elapsedMs += STREAM_CHECK_INTERVAL_MS) {
+        await waitForDelay(signal, STREAM_CHECK_INTERVAL_MS);
+        copyCurrentFrame(image, canvas);
+        if (signal.aborted || image.naturalWidth === 0) return;
+    }
 }
 
 async function playStream(source, image, signal, onImage) {
     const { origin } = new URL(source.url);
     const getStreamCount = () => streamCountsByOrigin.get(origin) ?? 0;
-    try {
-        if (isLiveSource(source) && getStreamCount() < MAX_STREAMS_PER_ORIGIN) {
-            streamCountsByOrigin.set(origin, getStreamCount() + 1);
-            onImage(image);
-            await waitForDelay(signal, STREAM_DURATION_MS);
-            streamCountsByOrigin.set(origin, getStreamCount() - 1);
-        }
-        onImage(copyCurrentFrame(image));
-    } finally {
-        closeConnection(image);
+    const canvas = Object.assign(document.createElement('canvas'), {
+        width: image.naturalWidth,
+        height: image.naturalHeight,
+    });
+    copyCurrentFrame(image, canvas);
+
+    if (isLiveSource(source) && getStreamCount() < MAX_STREAMS_PER_ORIGIN) {
+        streamCountsByOrigin.set(origin, getStreamCount() + 1);
+        onImage(image);
+        await waitForStreamEnd(image, canvas, signal);
+        streamCountsByOrigin.set(origin, getStreamCount() - 1);
+        // The swap cannot wait for a render, because closing the connection blanks the <img> at once.
+        canvas.style.cssText = image.style.cssText;
+        image.replaceWith(canvas);
     }
+    closeConnection(image);
+    onImage(canvas);
 }
 
 async function loadFirstFrame(source, signal) {

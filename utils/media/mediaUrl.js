@@ -14,7 +14,7 @@ export function hasHttpScheme(url) {
     return /^https?:/i.test(url);
 }
 
-/** Decodes valid escapes only, because a typed password can hold a bare percent sign. */
+/** Text that is not valid percent-encoding is a password typed with a bare percent sign. */
 function decodeCredential(text) {
     try {
         return decodeURIComponent(text);

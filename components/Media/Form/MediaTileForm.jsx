@@ -1,7 +1,10 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Video from 'lucide-react-native/icons/video';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/tokens';
 import { useMediaForm } from '../../../hooks/media/useMediaForm';
 import Button from '../../Button';
+import Chip from '../../Chip';
 import ErrorText from '../../ErrorText';
 import FormField from '../../FormField';
 import Section from '../../Section';
@@ -12,8 +15,8 @@ import UrlSection from './UrlSection';
 import VisibilitySection from './VisibilitySection';
 
 const SOURCE_KINDS = [
-    { value: 'url', label: 'Camera or link' },
-    { value: 'upload', label: 'My photo' },
+    { value: 'url', label: 'Camera or link', icon: Video },
+    { value: 'upload', label: 'My photo', icon: ImageIcon },
 ];
 
 const FITS = [
@@ -34,12 +37,17 @@ export default function MediaTileForm({ source, onSaved }) {
                 style={styles.scrollView}
                 contentContainerStyle={styles.fields}
             >
-                <SegmentedControl
-                    label="Picture source"
-                    options={SOURCE_KINDS}
-                    value={values.sourceKind}
-                    onChange={(sourceKind) => changeValue('sourceKind', sourceKind)}
-                />
+                <View role="radiogroup" aria-label="Picture source" style={styles.sourceKinds}>
+                    {SOURCE_KINDS.map(({ value, ...chipProps }) => (
+                        <Chip
+                            key={value}
+                            role="radio"
+                            isSelected={value === values.sourceKind}
+                            onPress={() => changeValue('sourceKind', value)}
+                            {...chipProps}
+                        />
+                    ))}
+                </View>
                 {isUrl ? <UrlSection form={form} /> : <PhotoSection form={form} />}
                 {!source && (
                     <FormField
@@ -83,5 +91,6 @@ const styles = StyleSheet.create({
     form: { flex: 1, gap: 12 },
     // The scroll bar runs along the sheet's edge, outside its gutter.
     scrollView: { marginHorizontal: -SPACING.gutter },
+    sourceKinds: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     fields: { gap: 16, paddingHorizontal: SPACING.gutter, paddingBottom: 8 },
 });

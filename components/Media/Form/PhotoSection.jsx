@@ -9,7 +9,7 @@ import MediaPreview from './MediaPreview';
 const EMPTY_NOTICE = {
     iconId: 'image',
     title: 'No photo yet',
-    hint: 'JPG, PNG or GIF, up to 20 MB. We remove where it was taken.',
+    hint: 'JPG, PNG or GIF, up to 20 MB. Location data is removed.',
 };
 
 export default function PhotoSection({ form: { values, upload, previewSource } }) {
