@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { useMediaFeed } from '../../hooks/media/useMediaFeed';
 import { useMediaSource } from '../../hooks/media/useMediaSource';
 import { useMediaViewerStore } from '../../stores/mediaStore';
@@ -32,12 +33,12 @@ function renderNotice(notice, { description, box, cellBox, colors }) {
     }
     const fontSize = Math.min(cellBox.fontSize, box.shortSide / 14);
     return (
-        <>
+        <View style={[StyleSheet.absoluteFill, { padding: cellBox.padding }]}>
             <MediaNotice notice={notice} fontSize={fontSize} colors={colors} />
             <TileText size={fontSize} color={colors.text} weight="semiBold">
                 {description.label}
             </TileText>
-        </>
+        </View>
     );
 }
 

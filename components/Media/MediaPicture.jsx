@@ -34,6 +34,12 @@ export default function MediaPicture({ source, feed, label, fontSize, padding, r
 }
 
 const styles = StyleSheet.create({
-    picture: { position: 'absolute', inset: 0, alignItems: 'flex-start', overflow: 'hidden' },
+    picture: {
+        position: 'absolute',
+        inset: 0,
+        alignItems: 'flex-start',
+        overflow: 'hidden',
+        backgroundColor: MEDIA_COLORS.letterbox,
+    },
     caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
