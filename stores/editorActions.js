@@ -39,7 +39,9 @@ export function createEditorActions({ getState, commit, undo, redo }) {
         addTiles: (templates, startCell) => insertTiles(templates, startCell, { type: 'addTile' }),
         duplicateTile: (tile) => insertTiles([tile], tile, { type: 'duplicateTile', sourceTileId: tile.id }),
         removeTile: (tile) => commit([{ type: 'removeTile', tile }]),
-        restoreTile: (tile) => commit([{ type: 'restoreTile', tile }]),
+        restoreTile(tile) {
+            if (!findTile(getState().draft, tile.id)) commit([{ type: 'restoreTile', tile }]);
+        },
         setPin: (tile, pin) => commit([{ type: 'setPin', tile, pin }]),
         placeTile(tileId, area) {
             commitLayout((tiles, columns) => placeTile(tiles, tileId, area, columns));

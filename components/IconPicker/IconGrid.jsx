@@ -28,8 +28,10 @@ function IconGrid({ query, iconIds, selectedIconId, onSelect }) {
                         length: rowHeight,
                         offset: rowHeight * index,
                     })}
-                    initialNumToRender={8}
-                    maxToRenderPerBatch={3}
+                    // Each icon is an SVG image to decode, so small batches keep typing responsive.
+                    initialNumToRender={2}
+                    maxToRenderPerBatch={2}
+                    updateCellsBatchingPeriod={0}
                     windowSize={3}
                     keyboardShouldPersistTaps="handled"
                     columnWrapperStyle={styles.row}

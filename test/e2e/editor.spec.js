@@ -90,7 +90,7 @@ test('a slow save shows "Saving…", and an open viewer follows it', async ({
     const heldRoute = new Promise((resolve) => page.route('**/api/v1/tiles/*', resolve, { times: 1 }));
 
     await getTile(page, 'Floor lamp').click();
-    await page.getByRole('button', { name: 'Edit tile' }).click();
+    await getTile(page, 'Floor lamp').click();
     await page.getByRole('textbox', { name: 'Label' }).fill('Reading lamp');
     const route = await heldRoute;
     await expect(page.getByText('Saving…')).toBeVisible();

@@ -4,8 +4,9 @@ import { getTileBox } from '../tiles/tileLayout';
 
 /** The share of `tileSizePx` that cells keep before the whole grid is scaled down instead. */
 const COMPACT_CELL_SCALE = 0.8;
-/** Keeps labels legible, and the smallest cell as large as a touch target. */
+// A cell is legible, and at least a touch target, while it meets either minimum.
 const MIN_LEGIBLE_SCALE = 0.75;
+const MIN_LEGIBLE_CELL_PX = 72;
 
 function getUnscaledMetrics(panel, availableWidth) {
     const metrics = getGridMetrics(panel, availableWidth);
@@ -16,20 +17,21 @@ function getUnscaledMetrics(panel, availableWidth) {
 
 /**
  * Returns grid metrics that always have all of the panel's columns. Where Panel View would reflow, the
- * grid is scaled to `availableWidth`, but below MIN_LEGIBLE_SCALE only while `isZoomedOut`.
+ * grid is scaled to `availableWidth`, but below a legible size only while `isZoomedOut`.
  */
 export function getCanvasMetrics(panel, availableWidth, isZoomedOut) {
     const { cellWidth, cellHeight, gap } = getUnscaledMetrics(panel, availableWidth);
     const gridWidth = panel.columns * (cellWidth + gap) - gap;
     const fittingScale = Math.min(1, availableWidth / Math.floor(gridWidth));
-    const scale = isZoomedOut ? fittingScale : Math.max(fittingScale, MIN_LEGIBLE_SCALE);
+    const legibleScale = Math.min(MIN_LEGIBLE_SCALE, MIN_LEGIBLE_CELL_PX / cellWidth);
+    const scale = isZoomedOut ? fittingScale : Math.max(fittingScale, legibleScale);
     return {
         columnCount: panel.columns,
         cellWidth: cellWidth * scale,
         cellHeight: cellHeight * scale,
         gap: gap * scale,
         scale,
-        canZoom: fittingScale < MIN_LEGIBLE_SCALE,
+        canZoom: fittingScale < legibleScale,
     };
 }
 

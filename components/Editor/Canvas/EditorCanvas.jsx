@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useMemo, useState } from 'react';
@@ -11,7 +13,19 @@ import ScrollableGrid from './ScrollableGrid';
 
 const SPARE_ROW_COUNT = 2;
 
+/** Snapshots list tiles by position. Reordering their views is slow, and cancels a drag in a browser. */
+function useStableOrder(tiles) {
+    const [tileIds, setTileIds] = useState([]);
+    const knownTileIds = union(
+        tileIds,
+        tiles.map(({ id }) => id),
+    );
+    if (knownTileIds.length > tileIds.length) setTileIds(knownTileIds);
+    return useMemo(() => sortBy(tiles, ({ id }) => tileIds.indexOf(id)), [tiles, tileIds]);
+}
+
 export default function EditorCanvas({ draft, palette, bottomPadding, selectedTileId, handlers }) {
+    const tiles = useStableOrder(draft.tiles);
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
     const [isZoomedOut, setIsZoomedOut] = useState(false);
     const transitionMs = useReducedMotion() ? 0 : DURATIONS_MS.medium;
@@ -33,8 +47,8 @@ export default function EditorCanvas({ draft, palette, bottomPadding, selectedTi
         >
             {viewport.width > 0 && (
                 <ScrollableGrid
-                    tiles={draft.tiles}
-                    rowCount={Math.max(getRowCount(draft.tiles) + SPARE_ROW_COUNT, visibleRowCount)}
+                    tiles={tiles}
+                    rowCount={Math.max(getRowCount(tiles) + SPARE_ROW_COUNT, visibleRowCount)}
                     viewport={viewport}
                     bottomPadding={bottomPadding}
                     appearance={appearance}

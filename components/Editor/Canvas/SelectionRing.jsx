@@ -29,7 +29,8 @@ export default function SelectionRing({ frame, isResizing, offset }) {
 }
 
 const styles = StyleSheet.create({
-    frame: { pointerEvents: 'box-none' },
+    // Reanimated inlines this style on the web, where 'box-none' is not valid.
+    frame: { pointerEvents: 'none' },
     ring: {
         position: 'absolute',
         inset: -RING_OFFSET_PX,
@@ -47,5 +48,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         borderRadius: RADII.capsule,
         backgroundColor: COLORS.selection,
+        pointerEvents: 'auto',
     },
 });

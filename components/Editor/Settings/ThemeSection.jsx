@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../../../constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII } from '../../../constants/tokens';
 import { useThemes } from '../../../hooks/useThemes';
 import AppText from '../../AppText';
 import ErrorState from '../../ErrorState';
@@ -41,13 +41,7 @@ export default function ThemeSection({ themeId, onChange }) {
                     <Skeleton style={styles.skeleton} />
                 ))}
             {themes && (
-                <ScrollView
-                    horizontal
-                    role="radiogroup"
-                    aria-label="Theme"
-                    style={styles.list}
-                    contentContainerStyle={styles.listContent}
-                >
+                <View role="radiogroup" aria-label="Theme" style={styles.options}>
                     {themes.map((theme) => (
                         <ThemeOption
                             key={theme.id}
@@ -56,16 +50,15 @@ export default function ThemeSection({ themeId, onChange }) {
                             onPress={() => onChange(theme.id)}
                         />
                     ))}
-                </ScrollView>
+                </View>
             )}
         </Section>
     );
 }
 
 const styles = StyleSheet.create({
-    list: { marginHorizontal: -SPACING.gutter },
-    listContent: { gap: 2, paddingHorizontal: SPACING.gutter - 4 },
-    option: { width: 74, alignItems: 'center', gap: 4 },
+    options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
+    option: { width: '25%', minWidth: 74, alignItems: 'center', gap: 4 },
     ring: { padding: 3, borderRadius: RADII.row + 5, borderWidth: 2, borderColor: COLORS.transparent },
     ringSelected: { borderColor: COLORS.white },
     sample: {
