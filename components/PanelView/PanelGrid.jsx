@@ -5,7 +5,13 @@ import { RANGES } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { usePanelStore } from '../../stores/panelStore';
-import { arrangeTiles, getGridMetrics, getGridSize, getTileFrame } from '../../utils/gridLayout';
+import {
+    arrangeTiles,
+    fitRowHeight,
+    getGridMetrics,
+    getGridSize,
+    getTileFrame,
+} from '../../utils/gridLayout';
 import { isPanelReadOnly } from '../../utils/panelState';
 import LiveTile from './LiveTile';
 
