@@ -50,9 +50,9 @@ func (f *panelFixture) addSpacer(x, y, w, h int) api.Tile {
 	return f.AddTile(api.TileCreate{Kind: new(api.TileKindSpacer), X: &x, Y: &y, W: &w, H: &h})
 }
 
-func (f *panelFixture) addLink(target *testserver.Panel) api.Tile {
+func (f *panelFixture) addLink(target *testserver.Panel) {
 	f.t.Helper()
-	return f.AddTile(api.TileCreate{Kind: new(api.TileKindPanelLink), TargetPanelID: &target.ID})
+	f.AddTile(api.TileCreate{Kind: new(api.TileKindPanelLink), TargetPanelID: &target.ID})
 }
 
 func (f *panelFixture) patchTile(tile api.Tile, fields testserver.Object) *testserver.Response {

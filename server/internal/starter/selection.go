@@ -103,7 +103,7 @@ func isEssential(record device.Record, option capability.Option) bool {
 	case option.IsControl():
 		return defaultOption.IsControl() && !isAppliance(record)
 	case group == "temperature":
-		return option.Component != hub.MainComponent
+		return record.Category == "Refrigerator" && option.Component != hub.MainComponent
 	case group == "humidity":
 		return defaultOption.Attribute == "temperature"
 	default:

@@ -26,7 +26,8 @@ var (
 	light      = hubtest.NewLight("Pendant")
 	window     = hubtest.NewMultiSensor("Window")
 	thermostat = hubtest.NewThermostat("Thermostat")
-	fridge     = hubtest.NewDevice("Fridge", "Refrigerator", hubtest.NewState("contactSensor", "contact", "closed"))
+	fridge     = hubtest.NewDevice("Fridge", "Refrigerator", hubtest.NewState("contactSensor", "contact", "closed"),
+		hubtest.MoveToComponent("freezer", hubtest.NewState("temperatureMeasurement", "temperature", -18.0)))
 	smokeAlarm = hubtest.NewDevice("Hall alarm", "SmokeDetector",
 		hubtest.NewState("smokeDetector", "smoke", "clear"), hubtest.NewState("carbonMonoxideDetector", "carbonMonoxide", "clear"))
 )
@@ -62,8 +63,8 @@ func listTileNames(layout Layout) []string {
 func TestTemplatesSelectTheirTiles(t *testing.T) {
 	for template, expectedNames := range map[api.PanelTemplate][]string{
 		api.PanelTemplateBlank:     nil,
-		api.PanelTemplateWholeHome: {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO"},
-		api.PanelTemplateRoom:      {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO", "Temperature"},
+		api.PanelTemplateWholeHome: {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO", "Freezer"},
+		api.PanelTemplateRoom:      {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO", "Freezer", "Temperature"},
 		api.PanelTemplateSecurity:  {"clock", "lock", "contact", "smoke", "Hall alarm CO"},
 		api.PanelTemplateBatteries: {"battery", "battery"},
 	} {

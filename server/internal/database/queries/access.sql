@@ -37,8 +37,9 @@ FROM (
 ) AS requested
 JOIN panel_grants ON panel_grants.session_id = requested.session_id AND panel_grants.panel_id = requested.panel_id
 JOIN panels ON panels.id = panel_grants.panel_id
-JOIN locations ON locations.id = panels.location_id
+-- Joined within the first 8 tables (join_collapse_limit). After them, PostgreSQL scans the whole view.
 JOIN connectors ON connectors.location_id = panels.location_id
+JOIN locations ON locations.id = panels.location_id
 WHERE panel_grants.ends_at > @now;
 
 -- name: GetAccessRemovalReason :one

@@ -23,9 +23,10 @@ SELECT sqlc.embed(panels), sqlc.embed(connectors), sqlc.embed(themes), panel_gra
     )::integer AS share_count
 FROM panel_grants
 JOIN panels ON panels.id = panel_grants.panel_id
+-- Joined within the first 8 tables (join_collapse_limit). After them, PostgreSQL scans the whole view.
+JOIN connectors ON connectors.location_id = panels.location_id
 JOIN users ON users.id = panels.owner_id
 JOIN locations ON locations.id = panels.location_id
-JOIN connectors ON connectors.location_id = panels.location_id
 JOIN themes ON themes.id = coalesce(panels.theme_id, @default_theme_id::uuid)
 LEFT JOIN shares AS own_shares
     ON own_shares.panel_id = panels.id AND own_shares.user_id = @user_id::uuid AND own_shares.state = 'active'
