@@ -62,7 +62,8 @@ function createFilledColors(fill, accent) {
 }
 
 function createAlertColors({ theme }) {
-    const fill = mixColors(theme.tileOff, theme.alert, 0.17);
+    // The tile's own hue is removed first, because green mixed with red gives brown.
+    const fill = mixColors(desaturateColor(theme.tileOff, 0.85), theme.alert, 0.2);
     const alertText = ensureContrast(theme.alert, [fill]);
     return {
         fill,

@@ -18,3 +18,11 @@ export function formatCountdown(seconds) {
     if (seconds <= 90) return `${seconds} s`;
     return seconds <= 3600 ? `${Math.ceil(seconds / 60)} min` : `${Math.ceil(seconds / 3600)} h`;
 }
+
+/** Formats a time within the last 24 hours, such as "7:42 PM" or "Yesterday 7:42 PM". */
+export function formatRecentTime(timeMs, nowMs, uses24HourClock) {
+    const date = new Date(timeMs);
+    const { digits, period } = formatClockTime(date, uses24HourClock);
+    const day = date.getDate() === new Date(nowMs).getDate() ? '' : 'Yesterday';
+    return `${day} ${digits} ${period}`.trim();
+}

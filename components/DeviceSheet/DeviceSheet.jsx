@@ -7,6 +7,7 @@ import { formatAge } from '../../utils/text';
 import { describeDeviceState, describeTile, joinStateText } from '../../utils/tiles/describeTile';
 import { getLastChangeTime } from '../../utils/tiles/deviceReadings';
 import { createCommand, getComponentValues } from '../../utils/tiles/deviceStates';
+import HistorySection from '../History/HistorySection';
 import Sheet from '../Sheet';
 import ClimateControls from './ClimateControls';
 import CommandButtons from './CommandButtons';
@@ -58,6 +59,7 @@ export default function DeviceSheet({ tile, onClose }) {
             <DeviceNotice device={device} isStale={isStale} nowMs={nowMs} />
             <Controls {...controlProps} isStale={isStale || isUnavailable} />
             <ReadingList tile={tile} device={device} hasControls={canControl} nowMs={nowMs} />
+            <HistorySection tile={tile} device={device} />
         </Sheet>
     );
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { usePanelHistory } from '../../hooks/usePanelHistory';
 import { usePanelStore } from '../../stores/panelStore';
 import { createPalette } from '../../utils/palette';
 import { getStaleReason } from '../../utils/panelState';
@@ -18,6 +19,7 @@ export default function LoadedPanelView() {
     const staleReason = usePanelStore(getStaleReason);
     const isStale = staleReason !== null;
     const palette = useMemo(() => createPalette(theme, isStale), [theme, isStale]);
+    usePanelHistory();
 
     return (
         <Screen backgroundColor={palette.background} glowColor={palette.glow}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { usePanelStore } from '../../stores/panelStore';
@@ -25,6 +26,9 @@ export default function PanelHeader({ palette, staleReason }) {
     const isOwner = usePanelStore((state) => state.role === 'owner');
     const subtitle = usePanelStore((state) => getSubtitle(state, staleReason, nowMs));
 
+    const canManage = isOwner && !DISCONNECTED_REASONS.includes(staleReason);
+    const buttonColors = { color: palette.text, backgroundColor: palette.control };
+
     return (
         <ScreenHeader
             title={panel.name}
@@ -35,12 +39,19 @@ export default function PanelHeader({ palette, staleReason }) {
             buttonColor={palette.control}
         >
             {isWide && !staleReason && <SummaryChips palette={palette} />}
-            {isOwner && !DISCONNECTED_REASONS.includes(staleReason) && (
+            {canManage && isWide && (
+                <IconButton
+                    icon={UserRoundPlus}
+                    label="Share panel"
+                    {...buttonColors}
+                    onPress={() => router.push(`/panels/${panel.id}/share`)}
+                />
+            )}
+            {canManage && (
                 <IconButton
                     icon={Pencil}
                     label="Edit panel"
-                    color={palette.text}
-                    backgroundColor={palette.control}
+                    {...buttonColors}
                     onPress={() => router.push(`/panels/${panel.id}/edit`)}
                 />
             )}

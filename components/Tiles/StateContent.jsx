@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/tokens';
-import { getTileLayout } from '../../utils/tiles/tileLayout';
+import { getChartFrame, getTileLayout } from '../../utils/tiles/tileLayout';
+import TileChart from '../History/TileChart';
 import TileIcon from './TileIcon';
 import TileText from './TileText';
 import TileValue from './TileValue';
@@ -57,7 +58,7 @@ function renderLevelBar({ level }, { barHeight: height }, colors) {
 }
 
 /** The icon, label and state of a tile, arranged to suit its frame. */
-export default function StateContent({ description, box, colors }) {
+export default function StateContent({ tile, description, box, colors }) {
     const layout = getTileLayout(description, box);
     const icon = renderIcon(description, layout, colors);
 
@@ -72,8 +73,12 @@ export default function StateContent({ description, box, colors }) {
             </View>
         );
     }
+    const chartFrame = description.reading && tile.w > 1 && getChartFrame(description, layout, box);
     return (
         <>
+            {chartFrame && (
+                <TileChart tile={tile} frame={chartFrame} radius={box.radius - 1} color={colors.accentText} />
+            )}
             {icon}
             <View style={styles.footer}>
                 {renderText(description, layout, colors)}

@@ -21,9 +21,9 @@ export function createPanelServer(entries, snapshotOverrides) {
         stream: installFakePanelStream(getSnapshot),
         listCommands: () =>
             server.api.getRequests(COMMAND_ROUTE).map(({ body }) => [body.command, ...body.arguments]),
-        async openPanel() {
+        async openPanel(routes) {
             server.api = await renderApp('/panels/panel-1', {
-                routes: { [SNAPSHOT_ROUTE]: getSnapshot, [COMMAND_ROUTE]: { result: 'ok' } },
+                routes: { [SNAPSHOT_ROUTE]: getSnapshot, [COMMAND_ROUTE]: { result: 'ok' }, ...routes },
             });
             await advanceTime(RENDER_DELAY_MS);
         },

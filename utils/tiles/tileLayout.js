@@ -34,11 +34,13 @@ export function getTileBox(width, height, fontScale, { w = 1, h = 1 } = {}) {
     };
 }
 
+function estimateReadingWidth({ value, unit }) {
+    return estimateTextWidth(value) + estimateTextWidth(` ${unit}`) * UNIT_SCALE;
+}
+
 function fitState({ reading, text, stateText }, width, labelSize) {
     if (reading) {
-        const readingWidth =
-            estimateTextWidth(reading.value) + estimateTextWidth(` ${reading.unit}`) * UNIT_SCALE;
-        return { stateSize: Math.min(labelSize * 2.15, width / readingWidth) };
+        return { stateSize: Math.min(labelSize * 2.15, width / estimateReadingWidth(reading)) };
     }
     const preferredSize = labelSize * 0.9;
     const hasRoomForDetail =
@@ -127,6 +129,21 @@ export function getTileLayout(description, box) {
     if (box.width >= 120 && box.height < 90) return getRowLayout(description, box);
     if (box.shortSide < MIN_LABELED_WIDTH) return getCompactLayout(description, box);
     return getColumnLayout(description, box);
+}
+
+/** Returns the frame of a wide reading's chart, beside the value or else above it. Null if neither has room. */
+export function getChartFrame({ reading }, layout, box) {
+    const height = box.height - 2;
+    const labelTop = height - box.padding - layout.labelSize * layout.labelLineCount * LINE_HEIGHT;
+    const sideWidth = box.innerWidth + box.padding - estimateReadingWidth(reading) * layout.stateSize;
+    if (box.span === 1 && sideWidth >= box.width * 0.4) {
+        return { width: sideWidth, height, lineTop: height * 0.28, lineBottom: labelTop };
+    }
+    const lineTop = box.padding + layout.iconSize;
+    const lineBottom = labelTop - layout.stateSize * LINE_HEIGHT;
+    return lineBottom - lineTop >= MIN_ICON_SIZE
+        ? { width: box.width - 2, height, lineTop, lineBottom }
+        : null;
 }
 
 export function hasDial(description, box) {
