@@ -72,14 +72,14 @@ export class FrameReader {
         if (this.offset >= bytes.length) return false;
         const markerIndex = bytes.indexOf(MARKER_PREFIX, this.offset);
         // Outside a scan, segments are adjacent.
-        if (markerIndex !== this.offset && this.isInHeader()) this.dropFrame();
+        if (markerIndex !== this.offset && this.frameStart >= 0 && !this.isInScan) this.dropFrame();
         this.offset = markerIndex < 0 ? bytes.length : markerIndex;
         return this.offset + 1 < bytes.length;
     }
 
     /** After corrupt bytes, offset may be at a thumbnail. A real frame follows a header line or a frame. */
     startFrame(bytes) {
-        if (this.isInHeader()) this.dropFrame();
+        if (this.frameStart >= 0) this.dropFrame();
         const previousByte = bytes[this.offset - 1];
         if (!this.isResynchronizing || previousByte === LINE_FEED || previousByte === END_OF_IMAGE) {
             this.frameStart = this.offset;
@@ -87,10 +87,6 @@ export class FrameReader {
             this.isResynchronizing = false;
         }
         this.offset += 2;
-    }
-
-    isInHeader() {
-        return this.frameStart >= 0 && !this.isInScan;
     }
 
     dropFrame() {

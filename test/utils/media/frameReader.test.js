@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FrameReader, MAX_FRAME_BYTES } from '../../../utils/media/frameReader';
 import { buildJpeg, buildPart, joinBytes } from '../../support/jpegBytes';
 
@@ -64,7 +64,7 @@ test('returns only the newest of the frames in one chunk', () => {
     );
 });
 
-test('drops a frame that is truncated in its scan, and returns the next', () => {
+test('drops a frame that is truncated in its scan, and continues', () => {
     const longFrame = buildJpeg({ scans: [Array(50).fill(0xff)], hasThumbnail: true });
     checkProperty(
         fc.integer({ min: 1, max: 100 }),
@@ -72,8 +72,9 @@ test('drops a frame that is truncated in its scan, and returns the next', () => 
         framingArbitrary,
         chunkSizesArbitrary,
         (lostByteCount, frame, framing, chunkSizes) => {
-            const bytes = encodeStream([longFrame.subarray(0, -lostByteCount), frame], framing);
-            expect(readFrames(bytes, chunkSizes)).toEqual([frame]);
+            const bytes = encodeStream([longFrame.subarray(0, -lostByteCount), frame, frame], framing);
+            // Without part headers, the next frame is indistinguishable from a thumbnail.
+            expect(readFrames(bytes, chunkSizes)).toEqual(framing ? [frame, frame] : [frame]);
         },
     );
 });
