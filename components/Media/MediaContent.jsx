@@ -1,10 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import { useMediaFeed } from '../../hooks/media/useMediaFeed';
 import { useMediaSource } from '../../hooks/media/useMediaSource';
 import { useMediaViewerStore } from '../../stores/mediaStore';
 import { getMediaNotice } from '../../utils/tiles/mediaStatus';
-import { getTileBox } from '../../utils/tiles/tileLayout';
 import StateContent from '../Tiles/StateContent';
 import TileText from '../Tiles/TileText';
 import MediaNotice from './MediaNotice';
@@ -13,13 +11,7 @@ import MediaPicture from './MediaPicture';
 const MIN_LABELED_SIDE_PX = 76;
 const MIN_NOTICE_SIDE_PX = 170;
 
-/** Text on a picture has the size that it has on a one-cell tile, so that it covers little of the picture. */
-function getCellBox({ w, h }, { width, height, fontSize }) {
-    const fontScale = fontSize / getTileBox(width, height, 1).fontSize;
-    return getTileBox(width / w, height / h, fontScale);
-}
-
-function renderNotice(notice, { description, box, cellBox, colors }) {
+function renderNotice(notice, { description, box, colors }) {
     if (box.shortSide < MIN_NOTICE_SIDE_PX) {
         const text = notice.shortText ?? notice.title;
         const iconId = notice.iconId ?? description.iconId;
@@ -31,14 +23,14 @@ function renderNotice(notice, { description, box, cellBox, colors }) {
             />
         );
     }
-    const fontSize = Math.min(cellBox.fontSize, box.shortSide / 14);
+    const fontSize = Math.min(box.fontSize, box.shortSide / 14);
     return (
-        <View style={[StyleSheet.absoluteFill, { padding: cellBox.padding }]}>
+        <>
             <MediaNotice notice={notice} fontSize={fontSize} colors={colors} />
             <TileText size={fontSize} color={colors.text} weight="semiBold">
                 {description.label}
             </TileText>
-        </View>
+        </>
     );
 }
 
@@ -49,17 +41,15 @@ export default function MediaContent({ tile, description, box, colors, isOffScre
     // Many cameras serve one client at a time, so tiles yield to the full-screen viewer.
     const isCovered = useMediaViewerStore((state) => state.prompt !== null);
     const feed = useMediaFeed(source, isFocused && !isOffScreen && !isCovered);
-    const cellBox = getCellBox(tile, box);
 
-    if (!feed.frame)
-        return renderNotice(getMediaNotice(source, feed.failure), { description, box, cellBox, colors });
+    if (!feed.frame) return renderNotice(getMediaNotice(source, feed.failure), { description, box, colors });
     return (
         <MediaPicture
             source={source}
             feed={feed}
             label={box.shortSide >= MIN_LABELED_SIDE_PX && tile.label}
-            fontSize={Math.min(cellBox.fontSize, box.shortSide / 6)}
-            padding={cellBox.padding}
+            fontSize={Math.min(box.fontSize, box.shortSide / 6)}
+            padding={box.padding}
             radius={box.radius - 1}
             maxBadgeWidth={box.innerWidth}
         />

@@ -26,7 +26,7 @@ export default function MediaPicture({ source, feed, label, fontSize, padding, r
             <MediaBadge
                 source={source}
                 feed={feed}
-                fontSize={clamp(fontSize * 0.72, 10, 18)}
+                fontSize={clamp(fontSize * 0.64, 10, 18)}
                 maxWidth={maxBadgeWidth}
             />
         </View>

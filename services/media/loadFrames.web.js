@@ -20,9 +20,9 @@ function addUniqueFragment(url) {
     return `${url}#${lastRequestId}`;
 }
 
-/** Removing an element from the page does not close its connection. */
+/** Detaching an <img> leaves its connection open, and Chrome never frees one whose src attribute is removed. */
 function closeConnection(image) {
-    image.removeAttribute('src');
+    Object.assign(image, { onerror: null, src: '' });
 }
 
 function loadImage(url, signal) {
