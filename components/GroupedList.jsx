@@ -51,6 +51,10 @@ const styles = StyleSheet.create({
         backgroundColor: COLORS.card,
     },
     cellFirst: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-    cellLast: { borderBottomWidth: 1, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+    cellLast: {
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: RADII.card,
+        borderBottomRightRadius: RADII.card,
+    },
     divider: { borderTopWidth: 1, borderTopColor: COLORS.fill },
 });

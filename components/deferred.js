@@ -10,3 +10,6 @@ export * from './Pin/deferred';
 export * from './Settings/deferred';
 export * from './SignIn/deferred';
 export * from './Themes/deferred';
+export * from './Sharing/deferred';
+export * from './Invitation/deferred';
+export * from './Activity/deferred';

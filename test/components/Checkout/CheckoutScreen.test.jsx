@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createFakeBilling } from '../../../dev/fakeBilling';
 import { createErrorResponse, failWithNetworkError } from '../../support/fakeApi';
 import { createLicenseServer, LICENSED_LABEL, VERIFY_ROUTE } from '../../support/licenseServer';
+import { pressButton } from '../../support/interactions';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const CHECKOUT_PATH = '/locations/location-1/checkout';
@@ -23,11 +24,6 @@ async function renderCheckout({ mode = 'normal', routes, url = CHECKOUT_PATH } =
     await advanceTime(100);
     await advanceTime(100);
     return api;
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-    await advanceTime(100);
 }
 
 test('a purchase from Locations returns there with the location licensed', async () => {

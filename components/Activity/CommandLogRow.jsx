@@ -1,0 +1,44 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { TONE_COLORS } from '../../constants/tokens';
+import { useSessionStore } from '../../stores/session';
+import { describeLoggedAction, describeLoggedFailure } from '../../utils/commandLog';
+import { getTintStyle } from '../../utils/tint';
+import AppText from '../AppText';
+import IconDisc from '../IconDisc';
+import ListRow from '../ListRow';
+
+const RESULT_APPEARANCES = {
+    ok: { Icon: Check, color: TONE_COLORS.success },
+    failed: { Icon: TriangleAlert, color: TONE_COLORS.warning },
+    denied: { Icon: Ban, color: TONE_COLORS.error },
+};
+
+function CommandLogRow({ commandLog }) {
+    const { userId, userName, kioskName, result, at } = commandLog;
+    const isCurrentUser = useSessionStore((state) => state.user?.id === userId);
+    const { Icon, color } = RESULT_APPEARANCES[result];
+    const failure = describeLoggedFailure(commandLog);
+    return (
+        <ListRow
+            accessible
+            leading={
+                <IconDisc backgroundColor={getTintStyle(color).backgroundColor}>
+                    <Icon size={18} color={color} />
+                </IconDisc>
+            }
+            title={describeLoggedAction(commandLog)}
+            subtitle={
+                <>
+                    {kioskName ?? (isCurrentUser ? 'You' : userName)}
+                    {failure && <AppText variant="caption" color={color}>{` · ${failure}`}</AppText>}
+                </>
+            }
+            value={new Date(at).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' })}
+        />
+    );
+}
+
+export default memo(CommandLogRow);
