@@ -10,7 +10,7 @@ import { formatAge } from './text';
 export const ROLE_LABELS = { viewer: 'Can view', member: 'Can control' };
 
 export const invitationFormSchema = object({
-    inviteeEmail: emailSchema.required('Enter their email address.'),
+    inviteeEmail: emailSchema.transform((text) => text || undefined).required('Enter their email address.'),
 });
 
 /** Returns the `endsAt` of a share whose last day, in the device's time zone, is that of `date`. */
