@@ -13,17 +13,18 @@ async function getBatteryStatus() {
     };
 }
 
-/** Sends this device's switches and state to the server, which accepts or refuses commands by them. */
+/** Reports this device's switches and state. It never rejects: the next report replaces a failed one. */
 export async function sendKioskStatus() {
-    const batteryStatus = await getBatteryStatus();
+    const [{ value: batteryStatus }] = await Promise.allSettled([getBatteryStatus()]);
     if (useSessionStore.getState().token === null) return;
     const { config, panelId, screenState } = useKioskStore.getState();
-    await reportKioskStatus({
+    const status = {
         ...batteryStatus,
         panelId: panelId ?? undefined,
         remoteAdmin: config.remoteAdmin,
         jsInterface: config.jsInterface,
         adminGranted: config.adminGranted,
         screenState: screenState === 'dimmed' ? 'dimmed' : 'awake',
-    });
+    };
+    await Promise.allSettled([reportKioskStatus(status)]);
 }

@@ -5,11 +5,6 @@ import { usePanelStore } from '../../stores/panelStore';
 
 const REPORT_INTERVAL_MS = 30_000;
 
-// A failure needs no handling, because the next report replaces this one.
-function reportStatus() {
-    Promise.allSettled([sendKioskStatus()]);
-}
-
 /** Reports the kiosk's status periodically, on each change, and when kiosk mode ends. */
 export function useKioskReporting() {
     const panelId = useKioskStore((state) => state.panelId);
@@ -18,10 +13,15 @@ export function useKioskReporting() {
     const isLive = usePanelStore((state) => state.connection === 'live');
 
     useEffect(() => {
-        reportStatus();
-        const intervalId = setInterval(reportStatus, REPORT_INTERVAL_MS);
+        sendKioskStatus();
+        const intervalId = setInterval(sendKioskStatus, REPORT_INTERVAL_MS);
         return () => clearInterval(intervalId);
     }, [adminGranted, isDimmed, isLive, panelId]);
 
-    useEffect(() => reportStatus, []);
+    useEffect(
+        () => () => {
+            sendKioskStatus();
+        },
+        [],
+    );
 }
