@@ -13,7 +13,7 @@ const PIN_INPUT_PROPS = {
     maxLength: RANGES.pinLength.max,
 };
 
-export default function NewPinSheet({ onSave, onClose }) {
+export default function NewPinSheet({ subtitle, onSave, onClose }) {
     const { control, handleSubmit } = useForm({
         resolver: yupResolver(newPinSchema),
         defaultValues: { pin: '', confirmation: '' },
@@ -26,7 +26,7 @@ export default function NewPinSheet({ onSave, onClose }) {
     return (
         <Sheet
             title="Set a PIN"
-            subtitle="Everyone enters it to use this tile, you too"
+            subtitle={subtitle}
             footer={<Button label="Save PIN" size="large" onPress={submitForm} />}
             onClose={onClose}
         >

@@ -125,6 +125,7 @@ export default function TileSettingsSheet({ tile, panel, theme, actions, isDocke
             </RowGroup>
             {isPinSheetOpen && (
                 <NewPinSheet
+                    subtitle="Everyone enters it to use this tile, you too"
                     onSave={(pin) => actions.setPin(tile, pin)}
                     onClose={() => setIsPinSheetOpen(false)}
                 />
