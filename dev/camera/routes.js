@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Router } from 'express';
 import memoize from 'lodash/memoize';
-import once from 'lodash/once';
 import { renderDrivewayFrame } from './driveway';
 import { renderRadarAnimation } from './radar';
 
@@ -16,7 +15,7 @@ const CLOSE_UP_TAG = 'porch';
  */
 export function createCamera(getNow) {
     const getCounters = memoize(() => ({ openConnectionCount: 0, snapshotCount: 0 }));
-    const getRadarAnimation = once(renderRadarAnimation);
+    const radarAnimation = renderRadarAnimation();
     const getFrameCache = memoize(() => ({}));
 
     // Frames are rendered on demand, at most once per interval for all connections.
@@ -31,9 +30,7 @@ export function createCamera(getNow) {
 
     const router = Router();
 
-    router.get('/radar.gif', async (request, response) =>
-        response.type('gif').send(await getRadarAnimation()),
-    );
+    router.get('/radar.gif', async (request, response) => response.type('gif').send(await radarAnimation));
 
     router.get('/camera/:tag/snapshot.jpg', async (request, response) => {
         getCounters(request.params.tag).snapshotCount += 1;

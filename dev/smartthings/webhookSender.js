@@ -21,6 +21,11 @@ function serializeEvent({ type, eventTime, ...fields }) {
     };
 }
 
+export function buildEventMessage({ installedAppId, locationId }, events) {
+    const eventData = { installedApp: { installedAppId, locationId }, events: events.map(serializeEvent) };
+    return { messageType: 'EVENT', eventData };
+}
+
 /** Posts signed messages to the target URL. Events are batched and ordered per install, and never retried. */
 export class WebhookSender {
     #queuesByInstall = new Map();
@@ -53,6 +58,18 @@ export class WebhookSender {
         });
     }
 
+    signMessage(message) {
+        const { signingKey, registration } = this;
+        const body = JSON.stringify(message);
+        const headers = createSignatureHeaders({
+            signingKey,
+            url: registration.targetUrl,
+            body,
+            now: this.getNow(),
+        });
+        return { headers: { ...headers, 'Content-Type': 'application/json' }, body };
+    }
+
     /** Resolves when every event enqueued so far has been answered or has failed. */
     async waitForDeliveries() {
         await Promise.all(Array.from(this.#queuesByInstall.values(), (queue) => queue.lastDelivery));
@@ -61,7 +78,7 @@ export class WebhookSender {
     #enqueueEvent(install, event) {
         const queue = this.#queuesByInstall.get(install) ?? { events: [], lastDelivery: Promise.resolve() };
         this.#queuesByInstall.set(install, queue);
-        queue.events.push(serializeEvent(event));
+        queue.events.push(event);
         if (queue.events.length === 1) {
             queue.lastDelivery = queue.lastDelivery.then(() =>
                 this.#deliverEvents(install, queue.events.splice(0)),
@@ -69,30 +86,21 @@ export class WebhookSender {
         }
     }
 
-    async #deliverEvents({ installedAppId, locationId }, events) {
-        const eventData = { installedApp: { installedAppId, locationId }, events };
+    async #deliverEvents(install, events) {
         try {
-            await this.#postMessage({ messageType: 'EVENT', eventData });
+            await this.#postMessage(buildEventMessage(install, events));
         } catch (error) {
             console.error(
-                `Dropped ${events.length} webhook events of location ${locationId}: ${error.message}`,
+                `Dropped ${events.length} webhook events of location ${install.locationId}: ${error.message}`,
             );
         }
     }
 
     async #postMessage(message) {
         const url = this.registration.targetUrl;
-        const body = JSON.stringify(message);
-        const headers = createSignatureHeaders({
-            signingKey: this.signingKey,
-            url,
-            body,
-            now: this.getNow(),
-        });
         const response = await fetch(url, {
             method: 'POST',
-            headers: { ...headers, 'Content-Type': 'application/json' },
-            body,
+            ...this.signMessage(message),
             signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
         });
         const responseText = await response.text();

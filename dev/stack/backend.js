@@ -5,7 +5,7 @@ import { waitUntil } from '../client/waitUntil';
 import { importDevices } from '../demo/importDevices';
 import { seedDemo } from '../seed/demo';
 import { startFakes } from './fakes';
-import { startServer } from './server';
+import { startDevServer } from './server';
 
 const CONFIRMATION_TIMEOUT_MS = 10_000;
 
@@ -20,7 +20,7 @@ async function assertPortFree(port, host) {
 }
 
 /** Starts the fakes and the API server. `shouldReset` first deletes the database and the fakes' state. */
-export async function startBackend(settings, { shouldReset, onMessage }) {
+export async function startBackend(settings, { shouldReset, onMessage, startServer = startDevServer }) {
     // Checked before the reset, which would otherwise delete the data of a stack that is running.
     await Promise.all(Object.values(settings.ports).map((port) => assertPortFree(port, settings.listenHost)));
     if (shouldReset) rmSync(settings.stateDirectory, { recursive: true, force: true });
@@ -31,10 +31,14 @@ export async function startBackend(settings, { shouldReset, onMessage }) {
     return fakes;
 }
 
-/** Confirms the webhook target, seeds the demo once and applies HUB_DEVICES_DIRECTORY. */
-export async function provisionBackend({ urls }, { state, hub, simulator }) {
+export async function confirmWebhookTarget(urls, simulator) {
     await simulator.requestConfirmation(urls.fakes);
     await waitUntil('the webhook confirmation', CONFIRMATION_TIMEOUT_MS, simulator.isTargetConfirmed);
+}
+
+/** Confirms the webhook target, seeds the demo once and applies HUB_DEVICES_DIRECTORY. */
+export async function provisionBackend({ urls }, { state, hub, simulator }) {
+    await confirmWebhookTarget(urls, simulator);
     await seedDemo(urls, state);
     // Imported after the seed, which finds devices by label: an imported device can repeat a demo label.
     importDevices(hub, process.env.HUB_DEVICES_DIRECTORY);

@@ -6,7 +6,7 @@ const STARTUP_TIMEOUT_MS = 180_000;
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
 // Without EXPO_UNSTABLE_HEADLESS, Expo downloads its debugger shell at startup, even with EXPO_OFFLINE.
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export async function startExpo({ host, ports, urls }) {
     const args = ['start', 'dev', '--port', String(ports.expo), '--host', host ? 'lan' : 'localhost'];
@@ -23,6 +23,6 @@ export function exportWebApp(outputDirectory) {
     const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
     return runCommand(process.execPath, [EXPO_CLI_PATH, ...args], {
         cwd: path.join(ROOT_DIRECTORY, 'dev'),
-        env: { ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_API_URL: undefined },
+        env: { ...OFFLINE_ENVIRONMENT, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
     });
 }

@@ -20,11 +20,17 @@ function spawnChild(command, args, { env, ...options } = {}) {
     return once(child, 'exit').finally(() => children.delete(child));
 }
 
-async function exitProcess(exitCode) {
+// In reverse start order, so that a service outlives the ones that depend on it.
+async function stopChildren() {
+    for (const child of Array.from(children).reverse()) {
+        if (child.kill()) await once(child, 'exit');
+    }
+}
+
+export async function exitProcess(exitCode) {
     if (isExiting) return;
     isExiting = true;
-    const exits = Array.from(children, (child) => child.kill() && once(child, 'exit'));
-    await Promise.race([Promise.all(exits), sleep(SHUTDOWN_TIMEOUT_MS)]);
+    await Promise.race([stopChildren(), sleep(SHUTDOWN_TIMEOUT_MS)]);
     process.exit(exitCode);
 }
 

@@ -12,7 +12,7 @@ const DEFAULT_ENVIRONMENT = {
     LOG_LEVEL: 'warn',
 };
 
-function buildEnvironment(settings, { mailbox, shouldReset }) {
+export function buildEnvironment(settings, { mailbox, shouldReset }) {
     const { listenHost, ports, urls, registration } = settings;
     return {
         ...DEFAULT_ENVIRONMENT,
@@ -35,10 +35,14 @@ function buildEnvironment(settings, { mailbox, shouldReset }) {
     };
 }
 
-/** Builds and starts the Go dev entry, and resolves when it is ready. */
-export async function startServer(settings, options) {
+/** Starts a server binary, and resolves when it is ready. */
+export function startServerBinary({ urls }, binaryPath, args, env) {
+    startService(binaryPath, args, { env });
+    return waitForUrl(`${urls.api}/readyz`, STARTUP_TIMEOUT_MS);
+}
+
+export async function startDevServer(settings, options) {
     const binaryPath = path.join(ROOT_DIRECTORY, 'server/bin', `tilelight-${settings.name}`);
     await runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', binaryPath, './dev']);
-    startService(binaryPath, [], { env: buildEnvironment(settings, options) });
-    await waitForUrl(`${settings.urls.api}/readyz`, STARTUP_TIMEOUT_MS);
+    await startServerBinary(settings, binaryPath, [], buildEnvironment(settings, options));
 }

@@ -63,7 +63,8 @@ export const test = baseTest.extend({
         expect(pageErrors, 'page errors and console warnings').toEqual([]);
     },
 
-    storageState: ({ isSignedIn, user }, provide) => provide(createStorageState(isSignedIn && user)),
+    storageState: ({ isSignedIn, user }, provide) =>
+        provide(createStorageState(urls.app, isSignedIn && user)),
 
     context: async ({ context, pageErrors }, provide) => {
         collectPageErrors(context, pageErrors);
@@ -74,7 +75,7 @@ export const test = baseTest.extend({
         const contexts = [];
         await provide(async (user, contextOptions) => {
             const context = await browser.newContext({
-                storageState: createStorageState(user),
+                storageState: createStorageState(urls.app, user),
                 ...contextOptions,
             });
             contexts.push(context);

@@ -10,7 +10,10 @@ function createPointer({ press, move, release }) {
         },
         async moveBy(deltaX, deltaY) {
             for (let step = 0; step < MOVE_STEP_COUNT; step += 1) {
-                position = { x: position.x + deltaX / MOVE_STEP_COUNT, y: position.y + deltaY / MOVE_STEP_COUNT };
+                position = {
+                    x: position.x + deltaX / MOVE_STEP_COUNT,
+                    y: position.y + deltaY / MOVE_STEP_COUNT,
+                };
                 await move(position);
             }
         },
@@ -19,7 +22,11 @@ function createPointer({ press, move, release }) {
 
 export function createMouse({ mouse }) {
     const move = ({ x, y }) => mouse.move(x, y);
-    return createPointer({ move, press: (point) => move(point).then(() => mouse.down()), release: () => mouse.up() });
+    return createPointer({
+        move,
+        press: (point) => move(point).then(() => mouse.down()),
+        release: () => mouse.up(),
+    });
 }
 
 /** Playwright's touchscreen can only tap, so this sends touches through the DevTools protocol. */
