@@ -1,15 +1,15 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_WIDTHS_PX, SPACING } from '../constants/tokens';
+import { SPACING } from '../constants/tokens';
+import { useDetailContentStyle } from '../hooks/useDetailContentStyle';
 
 /** The scrolling body of a form screen: a centered column that stays clear of the keyboard. */
-export default function FormScrollView({ maxWidth = MAX_WIDTHS_PX.page, children }) {
-    const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
+export default function FormScrollView({ maxWidth, children }) {
+    const contentStyle = useDetailContentStyle(maxWidth);
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
             <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}
+                contentContainerStyle={[contentStyle, styles.content]}
             >
                 {children}
             </ScrollView>
@@ -19,11 +19,5 @@ export default function FormScrollView({ maxWidth = MAX_WIDTHS_PX.page, children
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
-    content: {
-        flexGrow: 1,
-        alignSelf: 'center',
-        width: '100%',
-        gap: SPACING.gutter,
-        paddingHorizontal: SPACING.gutter,
-    },
+    content: { gap: SPACING.gutter },
 });

@@ -5,6 +5,7 @@ export * from './Checkout/deferred';
 export * from './DeviceSheet/deferred';
 export * from './Editor/deferred';
 export * from './Locations/deferred';
+export * from './NewPanel/deferred';
 export * from './PanelsHome/deferred';
 export * from './Pin/deferred';
 export * from './Settings/deferred';

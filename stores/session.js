@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { deleteCurrentUser } from '../services/api/account';
 import { deleteCurrentSession } from '../services/api/auth';
 import { setAuthorization } from '../services/api/client';
 import { queryClient, restoreQueries } from '../services/queryClient';
@@ -52,5 +53,10 @@ export async function clearSession() {
 /** Clears this device even when the server cannot be reached to revoke the session. */
 export async function signOut() {
     await Promise.allSettled([deleteCurrentSession()]);
+    await clearSession();
+}
+
+export async function deleteAccount() {
+    await deleteCurrentUser();
     await clearSession();
 }

@@ -23,6 +23,8 @@ const hexColorSchema = string()
 
 export const nameFormSchema = object({ name: nameSchema });
 
+export const optionalNameFormSchema = object({ name: nameSchema.notRequired() });
+
 export const signInFormSchema = object({ email: emailSchema });
 
 export const themeFormSchema = object({

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useClientId } from '../../hooks/useClientId';
+import { useLinkLocation } from '../../hooks/useLinkLocation';
 import { useLocations } from '../../hooks/useLocations';
 import { useReconnectLocation } from '../../hooks/useReconnectLocation';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { createLocation } from '../../services/api/locations';
 import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -29,7 +26,6 @@ function createOption({ hubLocationId, name, isLinked }, locations) {
 }
 
 export default function HubLocationPicker({ grant }) {
-    const id = useClientId();
     const { data: locations = [] } = useLocations();
     const [selectedId, setSelectedId] = useState(null);
     const options = grant.hubLocations.map((hubLocation) => createOption(hubLocation, locations));
@@ -38,10 +34,7 @@ export default function HubLocationPicker({ grant }) {
         options.find(({ isDisabled }) => !isDisabled);
 
     const reconnection = useReconnectLocation(grant.id);
-    const creation = useServerMutation({
-        mutationFn: (hubLocationId) => createLocation({ id, hubGrantId: grant.id, hubLocationId }),
-        onSuccess: (location) => router.replace(`/locations/${location.id}`),
-    });
+    const creation = useLinkLocation(grant.id);
     const error = creation.error ?? reconnection.error;
 
     function handleSubmit() {

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_WIDTHS_PX, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
+import { useDetailContentStyle } from '../../hooks/useDetailContentStyle';
 import { useDevices } from '../../hooks/useDevices';
 import { groupDevicesByRoom, searchDevices } from '../../utils/deviceRooms';
 import { formatCount } from '../../utils/text';
@@ -52,7 +52,7 @@ export default function LocationDeviceList({ location }) {
     });
     const { data: devices = [] } = devicesQuery;
     const [searchText, setSearchText] = useState('');
-    const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
+    const contentStyle = useDetailContentStyle();
 
     return (
         <SectionList
@@ -63,7 +63,7 @@ export default function LocationDeviceList({ location }) {
             initialNumToRender={20}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={contentStyle}
             refreshControl={<PullToRefresh onRefresh={devicesQuery.refetch} />}
             ListEmptyComponent={<EmptyList query={devicesQuery} />}
             ListHeaderComponent={
@@ -93,13 +93,6 @@ export default function LocationDeviceList({ location }) {
 }
 
 const styles = StyleSheet.create({
-    content: {
-        flexGrow: 1,
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: MAX_WIDTHS_PX.page,
-        paddingHorizontal: SPACING.gutter,
-    },
     header: { gap: 12, marginBottom: SPACING.gap },
     summary: { gap: 14 },
     roomLabel: { paddingTop: 18, paddingBottom: SPACING.gap },

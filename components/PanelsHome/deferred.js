@@ -1,2 +1,1 @@
-export { default as NewPanelScreen } from './NewPanelScreen';
 export { default as PanelSheets } from './PanelSheets';

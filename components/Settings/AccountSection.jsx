@@ -1,39 +1,44 @@
-import { useMutation } from '@tanstack/react-query';
-import LogOut from 'lucide-react-native/icons/log-out';
+import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import { COLORS } from '../../constants/tokens';
-import { confirmAction } from '../../stores/confirmation';
-import { signOut, useSessionStore } from '../../stores/session';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { updateCurrentUser } from '../../services/api/account';
 import ListRow from '../ListRow';
+import RenameSheet from '../RenameSheet';
 import RowGroup from '../RowGroup';
 import Section from '../Section';
 
 export default function AccountSection() {
-    const email = useSessionStore((state) => state.user?.email);
-    const { mutate: startSignOut, isPending: isSigningOut } = useMutation({ mutationFn: signOut });
-
-    async function handleSignOut() {
-        const isConfirmed = await confirmAction({
-            title: 'Sign out of this device?',
-            message: "Your panels stay in your account. You'll need an email code to sign in again.",
-            confirmLabel: 'Sign out',
-            isDestructive: true,
-        });
-        if (isConfirmed) startSignOut();
-    }
-
+    const { displayName, email } = useCurrentUser();
+    const [isRenaming, setIsRenaming] = useState(false);
     return (
         <Section title="Account">
             <RowGroup>
+                <ListRow
+                    icon={UserRound}
+                    title={displayName}
+                    subtitle="Your name on shared panels"
+                    hasChevron
+                    onPress={() => setIsRenaming(true)}
+                />
                 <ListRow icon={Mail} title={email} subtitle="Sign-in codes go to this address" />
                 <ListRow
-                    icon={LogOut}
-                    title={isSigningOut ? 'Signing out…' : 'Sign out'}
-                    color={COLORS.error}
-                    disabled={isSigningOut}
-                    onPress={handleSignOut}
+                    icon={MonitorSmartphone}
+                    title="Signed-in devices"
+                    hasChevron
+                    onPress={() => router.navigate('/settings/devices')}
                 />
             </RowGroup>
+            {isRenaming && (
+                <RenameSheet
+                    title="Your name"
+                    name={displayName}
+                    saveName={({ name }) => updateCurrentUser({ displayName: name })}
+                    onClose={() => setIsRenaming(false)}
+                />
+            )}
         </Section>
     );
 }

@@ -1,25 +1,29 @@
-import Constants from 'expo-constants';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useTabPageLayout } from '../../hooks/useTabPageLayout';
-import AppText from '../AppText';
-import Logo from '../Logo';
 import PageHeader from '../PageHeader';
 import Screen from '../Screen';
+import AboutSection from './AboutSection';
+import AccountActions from './AccountActions';
 import AccountSection from './AccountSection';
 
 export default function SettingsScreen() {
     const { contentStyle } = useTabPageLayout();
+    const { isWide } = useFormFactor();
+    const columnStyle = [styles.stack, isWide && styles.column];
     return (
         <Screen>
-            <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+            <ScrollView contentContainerStyle={[contentStyle, styles.stack]}>
                 <PageHeader overline="Tilelight" title="Settings" />
-                <AccountSection />
-                <View style={styles.about}>
-                    <Logo size={32} />
-                    <AppText variant="caption" style={styles.aboutText}>
-                        {`Tilelight ${Constants.expoConfig.version}\nNot a product of Samsung or SmartThings.`}
-                    </AppText>
+                <View style={[styles.stack, isWide && styles.columns]}>
+                    <View style={columnStyle}>
+                        <AccountSection />
+                        <AccountActions />
+                    </View>
+                    <View style={columnStyle}>
+                        <AboutSection />
+                    </View>
                 </View>
             </ScrollView>
         </Screen>
@@ -27,13 +31,7 @@ export default function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: SPACING.gutter },
-    about: {
-        flexGrow: 1,
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: 12,
-        padding: SPACING.gutter,
-    },
-    aboutText: { textAlign: 'center' },
+    stack: { gap: SPACING.gutter },
+    columns: { flexDirection: 'row' },
+    column: { flex: 1 },
 });

@@ -4,6 +4,7 @@ function createPreviewTile({ label, category, controlType, position, states }) {
     return {
         tile: {
             kind: 'device',
+            deviceId: label,
             controlType,
             component,
             capability,
@@ -19,11 +20,8 @@ function createPreviewTile({ label, category, controlType, position, states }) {
 
 const createSwitchState = (value) => ({ capability: 'switch', attribute: 'switch', value });
 
-export const PREVIEW_COLUMN_COUNT = 3;
-export const PREVIEW_ROW_COUNT = 2;
-
 /** Fixed examples, because the user's own devices may have none that is on or in an alert state. */
-export const PREVIEW_TILES = [
+const EXAMPLES = [
     {
         label: 'Pendants',
         category: 'Light',
@@ -60,3 +58,10 @@ export const PREVIEW_TILES = [
         states: [{ capability: 'temperatureMeasurement', attribute: 'temperature', value: 20.4, unit: 'C' }],
     },
 ].map(createPreviewTile);
+
+/** The GridPreview props of the Theme Editor. */
+export const PREVIEW_PROPS = {
+    layoutWidth: 350,
+    panel: { columns: 3, tileSizePx: 110, spacerPx: 10, tiles: EXAMPLES.map(({ tile }) => tile) },
+    devicesById: Object.fromEntries(EXAMPLES.map(({ device }) => [device.label, device])),
+};

@@ -30,3 +30,13 @@ export async function sendVerificationCode() {
 export async function verifySession(code) {
     await client.POST('/auth/verifications', { body: { code } });
 }
+
+/** @returns {Promise<Schemas['Session'][]>} */
+export async function listSessions() {
+    const { data } = await client.GET('/auth/sessions');
+    return data.items;
+}
+
+export async function deleteSession(id) {
+    await client.DELETE('/auth/sessions/{id}', { params: { path: { id } } });
+}

@@ -42,3 +42,11 @@ export async function duplicatePanel(id, body) {
 export async function reorderPanels(panelIds) {
     await client.PUT('/panels/order', { body: { panelIds } });
 }
+
+/** @returns {Promise<Schemas['PanelPreview'][]>} */
+export async function listPanelTemplates(locationId) {
+    const { data } = await client.GET('/locations/{id}/panel-templates', {
+        params: { path: { id: locationId } },
+    });
+    return data.items;
+}

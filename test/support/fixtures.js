@@ -54,3 +54,17 @@ export function buildPanelSummary(overrides) {
         ...overrides,
     };
 }
+
+export function buildSwitchDevice(label, roomName) {
+    const target = { component: 'main', capability: 'switch', attribute: 'switch' };
+    return {
+        id: label,
+        label,
+        roomName,
+        supported: true,
+        health: 'online',
+        components: [],
+        lastStatus: [{ ...target, value: 'on' }],
+        tileOptions: [{ ...target, controlType: 'switch', commands: [] }],
+    };
+}

@@ -11,6 +11,7 @@ import { installFakeApi } from './fakeApi';
 import { BUILT_IN_THEME, CREDENTIALS } from './fixtures';
 
 const DEFAULT_ROUTES = {
+    'GET /me': CREDENTIALS.user,
     'GET /locations': { items: [] },
     'GET /panels': { items: [] },
     'GET /themes': { items: [BUILT_IN_THEME] },

@@ -33,7 +33,7 @@ test.each([
     expect(await screen.findByRole('button', { name: label, busy: false })).toBeEnabled();
 });
 
-test('the picked hub location is linked, with the code redeemed once', async () => {
+test('a first location is linked with one redemption, and leads to its first panel', async () => {
     const api = await renderApp(RETURN_URL, {
         routes: {
             'POST /hub/grants': GRANT,
@@ -51,6 +51,7 @@ test('the picked hub location is linked, with the code redeemed once', async () 
         { body: { hubGrantId: 'grant-1', hubLocationId: 'hub-location-1' } },
     ]);
     expect(api.getRequests('POST /hub/grants')).toHaveLength(1);
+    expect(screen).toHavePathname('/panels/new');
 });
 
 test('an already linked hub location cannot be picked', async () => {

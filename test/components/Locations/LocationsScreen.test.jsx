@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { failWithNetworkError } from '../../support/fakeApi';
-import { buildLocation } from '../../support/fixtures';
+import { buildLocation, buildSwitchDevice } from '../../support/fixtures';
 import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -8,22 +8,12 @@ function renderLocations({ url = '/locations', location, routes }) {
     return renderApp(url, { routes: { 'GET /locations': { items: [buildLocation(location)] }, ...routes } });
 }
 
-function buildSwitch(label, roomName) {
-    const target = { component: 'main', capability: 'switch', attribute: 'switch' };
-    return {
-        id: label,
-        label,
-        roomName,
-        supported: true,
-        health: 'online',
-        components: [],
-        lastStatus: [{ ...target, value: 'on' }],
-        tileOptions: [{ ...target, controlType: 'switch', commands: [] }],
-    };
-}
-
 function renderDevices() {
-    const items = [buildSwitch('Kettle', 'Kitchen'), buildSwitch('Pump'), buildSwitch('Radio', 'Bedroom')];
+    const items = [
+        buildSwitchDevice('Kettle', 'Kitchen'),
+        buildSwitchDevice('Pump'),
+        buildSwitchDevice('Radio', 'Bedroom'),
+    ];
     return renderLocations({
         url: '/locations/location-1',
         routes: { 'GET /locations/:id/devices': { items } },

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { failWithNetworkError } from '../../support/fakeApi';
 import { buildPanelSummary, BUILT_IN_THEME } from '../../support/fixtures';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
@@ -56,9 +56,6 @@ test('an invalid hex entry shows an error and saves nothing', async () => {
 
 test('the preview draws real tiles in the unsaved colors', async () => {
     await openFromThemes(/^Dusk/);
-    fireEvent(screen.getByTestId('theme-preview-grid'), 'layout', {
-        nativeEvent: { layout: { width: 330, height: 220 } },
-    });
 
     await enterText('Background hex code', 'fff');
 

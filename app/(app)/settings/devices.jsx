@@ -1,0 +1,3 @@
+import { createDeferredComponent } from '../../../components/createDeferredComponent';
+
+export default createDeferredComponent('SessionsScreen');
