@@ -1,15 +1,15 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../constants/tokens';
-import { useDetailContentStyle } from '../hooks/useDetailContentStyle';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_WIDTHS_PX, SPACING } from '../constants/tokens';
 
 /** The scrolling body of a form screen: a centered column that stays clear of the keyboard. */
-export default function FormScrollView({ maxWidth, children }) {
-    const contentStyle = useDetailContentStyle(maxWidth);
+export default function FormScrollView({ maxWidth = MAX_WIDTHS_PX.page, children }) {
+    const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
             <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[contentStyle, styles.content]}
+                contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}
             >
                 {children}
             </ScrollView>
@@ -19,5 +19,11 @@ export default function FormScrollView({ maxWidth, children }) {
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
-    content: { gap: SPACING.gutter },
+    content: {
+        flexGrow: 1,
+        alignSelf: 'center',
+        width: '100%',
+        gap: SPACING.gutter,
+        paddingHorizontal: SPACING.gutter,
+    },
 });

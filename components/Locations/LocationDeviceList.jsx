@@ -3,34 +3,22 @@ import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
-import { useDetailContentStyle } from '../../hooks/useDetailContentStyle';
 import { useDevices } from '../../hooks/useDevices';
 import { groupDevicesByRoom, searchDevices } from '../../utils/deviceRooms';
 import { formatCount } from '../../utils/text';
 import Button from '../Button';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
-import PullToRefresh from '../PullToRefresh';
+import GroupedList from '../GroupedList';
 import QueryPlaceholder from '../QueryPlaceholder';
 import SearchField from '../SearchField';
-import SectionLabel from '../SectionLabel';
 import StaleDataBanner from '../StaleDataBanner';
 import ConnectorStatus from './ConnectorStatus';
 import LocationDeviceRow from './LocationDeviceRow';
 
 const REFETCH_INTERVAL_MS = 15_000;
-
-function renderDevice({ item, index, section }) {
-    return (
-        <LocationDeviceRow device={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
-    );
-}
-
-function renderRoomLabel({ section }) {
-    return <SectionLabel style={styles.roomLabel}>{section.title}</SectionLabel>;
-}
 
 function EmptyList({ query }) {
     if (!query.data) return <QueryPlaceholder query={query} rowHeights={[46, 200, 134]} />;
@@ -52,19 +40,14 @@ export default function LocationDeviceList({ location }) {
     });
     const { data: devices = [] } = devicesQuery;
     const [searchText, setSearchText] = useState('');
-    const contentStyle = useDetailContentStyle();
 
     return (
-        <SectionList
+        <GroupedList
             sections={groupDevicesByRoom(searchDevices(devices, searchText))}
-            renderItem={renderDevice}
-            renderSectionHeader={renderRoomLabel}
-            stickySectionHeadersEnabled={false}
-            initialNumToRender={20}
+            renderRow={(device) => <LocationDeviceRow device={device} />}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={contentStyle}
-            refreshControl={<PullToRefresh onRefresh={devicesQuery.refetch} />}
+            onRefresh={devicesQuery.refetch}
             ListEmptyComponent={<EmptyList query={devicesQuery} />}
             ListHeaderComponent={
                 <View style={styles.header}>
@@ -95,5 +78,4 @@ export default function LocationDeviceList({ location }) {
 const styles = StyleSheet.create({
     header: { gap: 12, marginBottom: SPACING.gap },
     summary: { gap: 14 },
-    roomLabel: { paddingTop: 18, paddingBottom: SPACING.gap },
 });

@@ -2,22 +2,20 @@ import { memo } from 'react';
 import { DEFAULT_THEME } from '../../constants/tokens';
 import { createPalette, getTileColors } from '../../utils/palette';
 import { describeTileOption } from '../../utils/tiles/describeTile';
-import GroupedListRow from '../GroupedListRow';
+import ListRow from '../ListRow';
 import TileIcon from '../Tiles/TileIcon';
 
 const PALETTE = createPalette(DEFAULT_THEME);
 
-function LocationDeviceRow({ device, isFirst, isLast }) {
+function LocationDeviceRow({ device }) {
     const { iconId, stateText, tone, accent } = describeTileOption(device);
     const { disc, glyph } = getTileColors(PALETTE, tone, undefined, accent);
     return (
-        <GroupedListRow
+        <ListRow
             accessible
             title={device.label}
             subtitle={stateText}
             leading={<TileIcon iconId={iconId} size={40} color={glyph} discColor={disc} />}
-            isFirst={isFirst}
-            isLast={isLast}
         />
     );
 }

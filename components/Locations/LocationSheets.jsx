@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useServerMutation } from '../../hooks/useServerMutation';
@@ -64,6 +65,7 @@ export default function LocationSheets({ sheet: { type, location }, onChange }) 
             onPress: () => router.navigate(`/locations/${id}/checkout`),
         },
         isConnectorActive(location) && { label: 'Refresh devices', icon: RefreshCw, onPress: sync.mutate },
+        { label: 'Activity', icon: ScrollText, onPress: () => router.navigate(`/locations/${id}/activity`) },
         { label: 'Rename', icon: TextCursorInput, onPress: () => onChange({ type: 'rename', location }) },
         { label: 'Remove', icon: Trash, isDestructive: true, onPress: handleRemove },
     ];

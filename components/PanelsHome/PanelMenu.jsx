@@ -5,6 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { deletePanel, duplicatePanel } from '../../services/api/panels';
 import { revokeShare } from '../../services/api/shares';
@@ -64,6 +65,11 @@ export default function PanelMenu({ panel, canReorder, onRename, onReorder, onCl
                       label: 'Edit tiles',
                       icon: Pencil,
                       onPress: () => router.navigate(`/panels/${panel.id}/edit`),
+                  },
+                  {
+                      label: 'Share',
+                      icon: UserRoundPlus,
+                      onPress: () => router.navigate(`/panels/${panel.id}/share`),
                   },
                   { label: 'Rename', icon: TextCursorInput, onPress: onRename },
                   { label: 'Duplicate', icon: Copy, onPress: duplication.mutate },

@@ -1,30 +1,25 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { useDetailContentStyle } from '../../hooks/useDetailContentStyle';
 import { useOpenSourcePackages } from '../../hooks/useOpenSourcePackages';
 import AppText from '../AppText';
 import DetailScreen from '../DetailScreen';
-import GroupedListRow from '../GroupedListRow';
+import GroupedList from '../GroupedList';
+import ListRow from '../ListRow';
 import QueryPlaceholder from '../QueryPlaceholder';
 import Sheet from '../Sheet';
 
+function groupByLicense(packages) {
+    const sections = Object.entries(groupBy(packages, 'license')).map(([title, data]) => ({ title, data }));
+    return sortBy(sections, ({ data }) => -data.length);
+}
+
 export default function OpenSourceScreen() {
     const packagesQuery = useOpenSourcePackages();
-    const { data: packages = [] } = packagesQuery;
-    const contentStyle = useDetailContentStyle();
     const [selectedPackage, setSelectedPackage] = useState(null);
 
-    function renderPackage({ item, index }) {
-        return (
-            <GroupedListRow
-                title={item.name}
-                value={item.license}
-                hasChevron
-                isFirst={index === 0}
-                isLast={index === packages.length - 1}
-                onPress={() => setSelectedPackage(item)}
-            />
-        );
+    function renderPackage(item) {
+        return <ListRow title={item.name} hasChevron onPress={() => setSelectedPackage(item)} />;
     }
 
     return (
@@ -33,12 +28,11 @@ export default function OpenSourceScreen() {
             subtitle="Tilelight is built with this software"
             backHref="/settings"
         >
-            <FlatList
-                data={packages}
+            <GroupedList
+                sections={groupByLicense(packagesQuery.data)}
                 keyExtractor={({ name }) => name}
-                renderItem={renderPackage}
-                initialNumToRender={20}
-                contentContainerStyle={contentStyle}
+                renderRow={renderPackage}
+                onRefresh={packagesQuery.refetch}
                 ListEmptyComponent={<QueryPlaceholder query={packagesQuery} rowHeights={[540]} />}
             />
             {selectedPackage && (
