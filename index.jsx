@@ -2,9 +2,10 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { KioskAdminModule } from './modules/kiosk-admin';
 import { StoreBillingModule } from './modules/store-billing';
 import { createStoreBilling } from './services/billing';
 
-const services = { billing: createStoreBilling(StoreBillingModule) };
+const services = { billing: createStoreBilling(StoreBillingModule), kioskAdmin: KioskAdminModule };
 
 registerRootComponent(() => <App services={services} />);

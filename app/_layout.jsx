@@ -2,13 +2,16 @@ import { DarkTheme, Slot, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import AppProviders from '../components/AppProviders';
 import ErrorState from '../components/ErrorState';
+import KioskGate from '../components/Kiosk/KioskGate';
 import Screen from '../components/Screen';
 import { COLORS } from '../constants/tokens';
+import { useKioskRecovery } from '../hooks/kiosk/useKioskRecovery';
 import { useAppStartup } from '../hooks/useAppStartup';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.page } };
 
 export function ErrorBoundary({ error, retry }) {
+    useKioskRecovery(error, retry);
     return (
         <Screen>
             <ErrorState error={error} onRetry={retry} />
@@ -23,7 +26,9 @@ export default function RootLayout() {
         <ThemeProvider value={NAVIGATION_THEME}>
             <StatusBar style="light" />
             <AppProviders>
-                <Slot />
+                <KioskGate>
+                    <Slot />
+                </KioskGate>
             </AppProviders>
         </ThemeProvider>
     );

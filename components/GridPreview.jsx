@@ -24,7 +24,8 @@ export default function GridPreview({ label, panel, layoutWidth, theme, devicesB
         ({ y }) => y < rowCount,
     );
 
-    function renderTile(tile, index) {
+    function renderTile(uncroppedTile, index) {
+        const tile = { ...uncroppedTile, h: Math.min(uncroppedTile.h, rowCount - uncroppedTile.y) };
         const { left, top, ...size } = getTileFrame(tile, { ...metrics, cellHeight });
         const isEmpty = tile.kind === 'empty';
         return (

@@ -1,5 +1,6 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { recordActivity } from '../stores/kioskStore';
 
 export default function RootView({ children }) {
-    return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+    return <GestureHandlerRootView onTouchStart={recordActivity}>{children}</GestureHandlerRootView>;
 }

@@ -21,7 +21,7 @@ export default function Sheet({ isTall = false, revealsScreen = false, onClose, 
     const { progress, dragOffset, dragGesture, dismiss } = useSheetTransition(onClose);
     const travelPx = isWide ? DIALOG_TRAVEL_PX : height;
 
-    const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() * (revealsScreen ? 0.15 : 1) }));
+    const backdropStyle = useAnimatedStyle(() => ({ opacity: revealsScreen ? 0 : progress.get() }));
     const transitionStyle = useAnimatedStyle(() => ({
         opacity: isWide ? progress.get() : 1,
         transform: [{ translateY: (1 - progress.get()) * travelPx + dragOffset.get() }],

@@ -1,10 +1,14 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
+import { useTimeout } from '../hooks/useTimeout';
+import { reloadOutdatedApp } from '../services/appUpdate';
 import { getErrorMessage } from '../utils/errorMessages';
 import { NetworkError } from '../utils/errors';
 import Button from './Button';
 import Dialog from './Dialog';
 import ErrorState from './ErrorState';
+
+const RETRY_DELAY_MS = 10_000;
 
 const useChunkStore = create(() => ({ chunk: null }));
 
@@ -15,6 +19,8 @@ export async function loadDeferredChunk() {
         return true;
     } catch (error) {
         console.warn('load the deferred chunk', error);
+        // A server upgrade removes the previous release's chunk.
+        await reloadOutdatedApp();
         return false;
     }
 }
@@ -22,6 +28,8 @@ export async function loadDeferredChunk() {
 /** Reports a failed load in a dialog when `onClose` marks an overlay, and in place otherwise. */
 function ChunkLoader({ onClose }) {
     const [hasFailed, setHasFailed] = useState(false);
+    const handleRetry = () => setHasFailed(false);
+    useTimeout(handleRetry, hasFailed ? RETRY_DELAY_MS : 0);
 
     useEffect(() => {
         if (!hasFailed) loadDeferredChunk().then((isLoaded) => setHasFailed(!isLoaded));
@@ -29,7 +37,6 @@ function ChunkLoader({ onClose }) {
 
     if (!hasFailed) return null;
     const error = new NetworkError('the deferred chunk did not load');
-    const handleRetry = () => setHasFailed(false);
     if (!onClose) return <ErrorState error={error} onRetry={handleRetry} />;
     return (
         <Dialog title={getErrorMessage(error)} onClose={onClose}>

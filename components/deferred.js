@@ -4,6 +4,7 @@
 export * from './Checkout/deferred';
 export * from './DeviceSheet/deferred';
 export * from './Editor/deferred';
+export * from './Kiosk/deferred';
 export * from './Locations/deferred';
 export * from './NewPanel/deferred';
 export * from './PanelsHome/deferred';

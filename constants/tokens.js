@@ -20,6 +20,7 @@ export const COLORS = {
     glow: '#7B3FD0',
     selection: '#44C8CA',
     white: '#FFFFFF',
+    black: '#000000',
     ink: '#0B0B1C',
     transparent: 'transparent',
 };

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useTabPageLayout } from '../../hooks/useTabPageLayout';
+import KioskSection from '../Kiosk/KioskSection';
 import PageHeader from '../PageHeader';
 import Screen from '../Screen';
 import AboutSection from './AboutSection';
@@ -19,10 +20,11 @@ export default function SettingsScreen() {
                 <View style={[styles.stack, isWide && styles.columns]}>
                     <View style={columnStyle}>
                         <AccountSection />
-                        <AccountActions />
+                        <KioskSection />
                     </View>
                     <View style={columnStyle}>
                         <AboutSection />
+                        <AccountActions />
                     </View>
                 </View>
             </ScrollView>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_WIDTHS_PX } from '../../constants/tokens';
 import AppText from '../AppText';
 import FormScrollView from '../FormScrollView';
+import WallDisplayButton from '../Pairing/WallDisplayButton';
 import Screen from '../Screen';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
@@ -21,6 +22,7 @@ export default function SignInScreen() {
                             onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
                         />
                     )}
+                    {!isCodeSent && <WallDisplayButton />}
                 </View>
                 <AppText variant="caption" style={styles.disclaimer}>
                     Not a product of Samsung or SmartThings.
