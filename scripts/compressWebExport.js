@@ -4,7 +4,7 @@ const path = require('node:path');
 const { promisify } = require('node:util');
 const zlib = require('node:zlib');
 
-const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|js|json|svg|ttf)$/;
+const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg)$/;
 
 const compressBrotli = promisify(zlib.brotliCompress);
 const compressGzip = promisify(zlib.gzip);
