@@ -2,9 +2,13 @@ import { cancelKioskExit, getHomePanelId, recordActivity, useKioskStore } from '
 import { reconnectPanel } from './livePanel';
 import { closeTilePrompts } from './tileActions';
 
-export function dimScreen() {
+function closePrompts() {
     closeTilePrompts();
     cancelKioskExit();
+}
+
+export function dimScreen() {
+    closePrompts();
     useKioskStore.setState({ screenState: 'dimmed' });
 }
 
@@ -18,6 +22,7 @@ export function finishWaking() {
 }
 
 export function showHomePanel() {
+    closePrompts();
     useKioskStore.setState(({ config }) => ({ panelId: getHomePanelId(config) }));
 }
 

@@ -4,6 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
+import { COLORS } from '../../../constants/tokens';
 import { useAdminPermission } from '../../../hooks/kiosk/useAdminPermission';
 import { useKioskConfig } from '../../../stores/kioskStore';
 import RowGroup from '../../RowGroup';
@@ -60,6 +61,7 @@ export default function ScreenSection() {
                     minutes={permission.isGranted ? screenOffMin : 0}
                     icon={Moon}
                     title="Turn screen off"
+                    color={permission.isGranted ? COLORS.text : COLORS.textSecondary}
                     description="Only the power button turns it back on"
                     disabled={!permission.isSupported || permission.isDeclined}
                     requestAccess={permission.requestPermission}

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
         paddingRight: 10,
     },
-    value: { flex: 1, fontSize: 14, lineHeight: 19 },
+    value: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 19 },
 });
