@@ -21,6 +21,7 @@ function CommandLogRow({ commandLog }) {
     const isCurrentUser = useSessionStore((state) => state.user?.id === userId);
     const { Icon, color } = RESULT_APPEARANCES[result];
     const failure = describeLoggedFailure(commandLog);
+    const timeText = new Date(at).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
     return (
         <ListRow
             accessible
@@ -32,11 +33,10 @@ function CommandLogRow({ commandLog }) {
             title={describeLoggedAction(commandLog)}
             subtitle={
                 <>
-                    {kioskName ?? (isCurrentUser ? 'You' : userName)}
-                    {failure && <AppText variant="caption" color={color}>{` · ${failure}`}</AppText>}
+                    {timeText} · {kioskName ?? (isCurrentUser ? 'You' : userName)}
+                    {failure && <AppText variant="caption" color={color}>{`\n${failure}`}</AppText>}
                 </>
             }
-            value={new Date(at).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' })}
         />
     );
 }

@@ -21,7 +21,7 @@ func TestOperatorGrantExtendsThePaidTime(t *testing.T) {
 
 	require.NoError(t, fixture.grantLicense(t, license.GrantRequest{OwnerEmail: " Owner@Example.test", Location: "home ", DayCount: 30}))
 
-	assert.EqualValues(t, 395, fixture.getPaidDayCount())
+	assert.Equal(t, 395, fixture.getPaidDayCount())
 }
 
 func TestOperatorGrantWithAReferenceIsIdempotent(t *testing.T) {
@@ -32,7 +32,7 @@ func TestOperatorGrantWithAReferenceIsIdempotent(t *testing.T) {
 		require.NoError(t, fixture.grantLicense(t, license.GrantRequest{OwnerEmail: ownerEmail, DayCount: 30, Reference: "INV-1"}))
 	}
 
-	assert.EqualValues(t, 30, fixture.getPaidDayCount())
+	assert.Equal(t, 30, fixture.getPaidDayCount())
 }
 
 func TestInvalidOperatorGrantNamesTheProblemAndAddsNothing(t *testing.T) {

@@ -33,7 +33,7 @@ func TestReceiptSentDuringAStoreOutageCompletesWithoutTheApp(t *testing.T) {
 	fixture.Redis.FlushAll()
 	fixture.AddInstance().AdvanceAndRunTimer(5*time.Minute, license.PendingTimer)
 
-	assert.EqualValues(t, 365, fixture.getPaidDayCount())
+	assert.Equal(t, 365, fixture.getPaidDayCount())
 	assert.True(t, fixture.googlePlay.IsConsumed(token))
 	assert.Zero(t, fixture.countPendingReceipts(t))
 }
@@ -49,7 +49,7 @@ func TestPendingReceiptCompletedByTheAppAndTheTimerGrantsOnce(t *testing.T) {
 	require.Equal(t, api.LicenseStatusStateActive, fixture.sendPlayToken(token))
 	fixture.RunTimer(license.PendingTimer)
 
-	assert.EqualValues(t, 365, fixture.getPaidDayCount())
+	assert.Equal(t, 365, fixture.getPaidDayCount())
 }
 
 func TestUnpaidPurchaseIsStoredOnceAndNeitherGrantedNorConsumed(t *testing.T) {

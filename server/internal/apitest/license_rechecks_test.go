@@ -55,7 +55,7 @@ func TestRefundRemovesOnlyTheUnusedTimeOfAStackedLicense(t *testing.T) {
 
 			testserver.SendConcurrently(3, func(int) *testserver.Response { return fixture.sendTransaction(refunded) })
 
-			assert.EqualValues(t, testCase.expectedDayCount, fixture.getPaidDayCount())
+			assert.Equal(t, testCase.expectedDayCount, fixture.getPaidDayCount())
 		})
 	}
 }
@@ -81,7 +81,7 @@ func TestFailedRecheckKeepsTheLicense(t *testing.T) {
 
 	require.Error(t, fixture.App.Jobs.RunTimer(t.Context(), license.RecheckTimer))
 
-	assert.EqualValues(t, 364, fixture.getPaidDayCount())
+	assert.Equal(t, 364, fixture.getPaidDayCount())
 }
 
 func TestLicenseIsRecheckedOnceADayAcrossInstances(t *testing.T) {

@@ -61,13 +61,13 @@ func (f *licenseFixture) sendPlayToken(token string) api.LicenseStatusState {
 	return testserver.Decode[api.LicenseStatus](sendReceipt(f.location.Owner, api.LicenseReceiptPlatformAndroid, token)).State
 }
 
-// getPaidDayCount returns the days from now to the location's licenseEndsAt, or 0 if it has none.
-func (f *licenseFixture) getPaidDayCount() float64 {
+// getPaidDayCount returns the whole days from now to the location's licenseEndsAt, or 0 if it has none.
+func (f *licenseFixture) getPaidDayCount() int {
 	endsAt := f.location.GetCurrent().LicenseEndsAt
 	if endsAt == nil {
 		return 0
 	}
-	return f.Clock.Until(*endsAt).Hours() / 24
+	return int(f.Clock.Until(*endsAt) / (24 * time.Hour))
 }
 
 func sendReceipt(user *testserver.Client, platform api.LicenseReceiptPlatform, receipt string) *testserver.Response {
@@ -111,7 +111,7 @@ func TestSameReceiptSentConcurrentlyGrantsOnce(t *testing.T) {
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: 20}, countByStatus)
-	assert.EqualValues(t, 365, fixture.getPaidDayCount())
+	assert.Equal(t, 365, fixture.getPaidDayCount())
 }
 
 func TestDifferentReceiptsSentConcurrentlyAllCount(t *testing.T) {
@@ -120,7 +120,7 @@ func TestDifferentReceiptsSentConcurrentlyAllCount(t *testing.T) {
 
 	testserver.SendConcurrently(10, func(int) *testserver.Response { return fixture.sendTransaction(fixture.addTransaction()) })
 
-	assert.EqualValues(t, 3650, fixture.getPaidDayCount())
+	assert.Equal(t, 3650, fixture.getPaidDayCount())
 }
 
 func TestEarlyRenewalExtendsTheCurrentLicense(t *testing.T) {
@@ -131,7 +131,7 @@ func TestEarlyRenewalExtendsTheCurrentLicense(t *testing.T) {
 
 	fixture.buyLicense()
 
-	assert.EqualValues(t, 65+365, fixture.getPaidDayCount())
+	assert.Equal(t, 65+365, fixture.getPaidDayCount())
 }
 
 func TestLapsedReceiptAddsNothingAndARenewalStartsNow(t *testing.T) {
@@ -146,7 +146,7 @@ func TestLapsedReceiptAddsNothingAndARenewalStartsNow(t *testing.T) {
 	require.Equal(t, api.ConnectorStateExpired, fixture.location.GetCurrent().ConnectorState)
 	fixture.buyLicense()
 
-	assert.EqualValues(t, 365, fixture.getPaidDayCount())
+	assert.Equal(t, 365, fixture.getPaidDayCount())
 }
 
 func TestInvalidReceiptsGrantNothing(t *testing.T) {
@@ -177,7 +177,7 @@ func TestAnotherUsersReceiptGrantsNothingAndStaysValidForItsOwner(t *testing.T) 
 	response.RequireError(api.ErrorCodeReceiptWrongAccount)
 	require.Zero(t, fixture.getPaidDayCount())
 	fixture.sendTransaction(transaction).RequireSuccess()
-	assert.EqualValues(t, 365, fixture.getPaidDayCount())
+	assert.Equal(t, 365, fixture.getPaidDayCount())
 	assert.Nil(t, otherLocation.GetCurrent().LicenseEndsAt)
 }
 
@@ -200,7 +200,7 @@ func TestRelinkingKeepsTimePaidBeforeAndAfterRemoval(t *testing.T) {
 
 	fixture.location = fixture.LinkHubLocation(fixture.location.Owner, fixture.location.HubLocationID)
 
-	assert.EqualValues(t, 730, fixture.getPaidDayCount())
+	assert.Equal(t, 730, fixture.getPaidDayCount())
 }
 
 func TestReceiptsAreRateLimited(t *testing.T) {

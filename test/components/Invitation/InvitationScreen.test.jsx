@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { createErrorResponse, failWithNetworkError } from '../../support/fakeApi';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

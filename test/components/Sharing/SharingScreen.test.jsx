@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { Platform } from 'react-native';
@@ -38,9 +38,9 @@ function renderSharing(shares = [], routes = {}) {
 }
 
 async function pickDate(date) {
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
     if (Platform.OS === 'android') await pressButton(/^Last day/);
-    const { onValueChange } = openDialog.mock.lastCall?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+    const { onValueChange } =
+        DateTimePickerAndroid.open.mock.lastCall?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
     act(() => onValueChange({}, date));
 }
 
