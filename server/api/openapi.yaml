@@ -1395,6 +1395,11 @@ components:
         label: { type: string }
         colorOverride: { type: string }
         pinLength: { type: integer, description: Present on a PIN-protected tile. }
+        isDelayed:
+          type: boolean
+          description: >-
+            Set in a snapshot if the hub's subscription limit leaves the tile's capability without events,
+            so that its value can be 30 minutes old.
         pinLockedUntil: { type: string, format: date-time }
     TileList:
       type: object

@@ -69,3 +69,4 @@ CREATE TABLE command_logs (
 );
 CREATE INDEX command_logs_location_idx ON command_logs (location_id, created_at DESC, id DESC);
 CREATE INDEX command_logs_user_id_idx ON command_logs (user_id);
+CREATE INDEX command_logs_created_at_idx ON command_logs (created_at);

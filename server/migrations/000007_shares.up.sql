@@ -18,4 +18,5 @@ CREATE TABLE shares (
 CREATE UNIQUE INDEX shares_invitee_idx ON shares (panel_id, invitee_email) WHERE state <> 'revoked';
 CREATE INDEX shares_panel_id_idx ON shares (panel_id);
 CREATE INDEX shares_user_id_idx ON shares (user_id, panel_id);
+CREATE INDEX shares_invitee_email_idx ON shares (invitee_email);
 CREATE INDEX shares_mail_due_idx ON shares (invited_at) WHERE is_mail_due AND state = 'pending';

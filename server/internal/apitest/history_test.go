@@ -75,3 +75,16 @@ func TestSharedUsersHistoryStartsWithTheirAccessAndCoversOnlyTheTiles(t *testing
 
 	assert.Equal(t, map[string][]any{"temperature": {70.0}}, f.listHistoryValues(viewer, ""))
 }
+
+func TestHistoryKeepsTheOrderOfChangesWithinOneSecond(t *testing.T) {
+	t.Parallel()
+	f := newHistoryFixture(t)
+	f.AddDeviceTile("Window", "contact")
+	opening := f.Location.SetHubState("Window", "contactSensor", "contact", "open")
+	opening.ChangedAt = opening.ChangedAt.Add(400 * time.Millisecond)
+	f.Location.SendEvents(opening)
+
+	f.Location.EmitState("Window", "contactSensor", "contact", "closed")
+
+	assert.Equal(t, map[string][]any{"contact": {"open", "closed"}}, f.listHistoryValues(f.owner, ""))
+}

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -111,6 +112,32 @@ func TestAddedDeviceIsSubscribedAfterARateLimit(t *testing.T) {
 	server.AdvanceAndRunTimer(5*time.Minute, location.SyncTimer)
 
 	assert.Equal(t, []string{"doorControl"}, server.Hub.ListInstalls(linked.HubLocationID)[0].Capabilities)
+}
+
+func TestLocationIsStaleUntilItsSubscriptionsExist(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Hub.SetError("Subscribe", hub.ErrRateLimited)
+
+	linked := server.LinkLocation(server.SignIn(ownerEmail), hubtest.NewLock("Front door"))
+	assert.False(t, linked.IsHubReachable)
+
+	server.Hub.SetError("Subscribe", nil)
+	server.AdvanceAndRunTimer(5*time.Minute, location.SyncTimer)
+	assert.True(t, linked.GetCurrent().IsHubReachable)
+}
+
+func TestSyncRequestedDuringASyncStillRuns(t *testing.T) {
+	t.Parallel()
+	server, linked := startWithLocation(t, hubtest.NewSwitch("Lamp"))
+	server.Hub.AfterListDevices = sync.OnceFunc(func() {
+		server.Hub.UpdateLocation(linked.HubLocationID, func(hubLocation *hubtest.Location) { hubLocation.Devices = nil })
+		linked.SendWebhook(hub.Notification{HasInventoryChange: true})
+	})
+
+	runPeriodicSync(server)
+
+	assert.Empty(t, linked.ListDevices())
 }
 
 func TestRequestedSyncSurvivesARedisOutage(t *testing.T) {

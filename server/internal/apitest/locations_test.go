@@ -179,3 +179,19 @@ func TestRemovingALocationDeletesItsPanelsAndClosesTheirStreams(t *testing.T) {
 	stream.RequireAccessRemoved(api.AccessRemovedEventReasonDeleted)
 	member.Get(panel.Path()).RequireError(api.ErrorCodeNotFound)
 }
+
+func TestDeletingALocationDuringEditsCausesNoServerError(t *testing.T) {
+	t.Parallel()
+	f := newPanelFixture(t)
+	tile := f.AddDeviceTile("Lamp", "")
+
+	statusCounts := testserver.SendConcurrently(40, func(index int) *testserver.Response {
+		response := f.PostTile(api.TileCreate{SourceTileID: &tile.ID})
+		if index%10 == 0 && response.IsSuccess() {
+			return f.owner.Delete(f.Location.Path())
+		}
+		return response
+	})
+
+	assert.NotContains(t, statusCounts, http.StatusInternalServerError)
+}

@@ -86,3 +86,13 @@ func TestShareEndDateMustBeInTheFuture(t *testing.T) {
 
 	assert.Equal(t, new("endsAt"), response.RequireError(api.ErrorCodeInvalidRequest).Field)
 }
+
+func TestEndDatePastTheYear9999IsRefused(t *testing.T) {
+	t.Parallel()
+	_, panel := startWithEmptyPanel(t)
+	member := panel.AddUser(inviteeEmail, api.ShareRoleMember)
+
+	response := patchShare(panel, member, testserver.Object{"endsAt": "9999-12-31T23:59:59-05:00"})
+
+	assert.Equal(t, "endsAt", *response.RequireError(api.ErrorCodeInvalidRequest).Field)
+}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"context"
+	"slices"
 	"testing"
 	"time"
 
@@ -13,6 +14,7 @@ import (
 	"tilelight/server/api"
 	"tilelight/server/internal/access"
 	"tilelight/server/internal/database"
+	"tilelight/server/internal/hub"
 	"tilelight/server/internal/hub/hubtest"
 )
 
@@ -134,4 +136,18 @@ func TestSnapshotQueryCountIsIndependentOfTheTileCount(t *testing.T) {
 	}
 
 	assert.Equal(t, expectedCount, f.countSnapshotQueries())
+}
+
+func TestTilePastTheSubscriptionLimitIsMarkedAsDelayed(t *testing.T) {
+	t.Parallel()
+	f := newPanelFixture(t)
+	f.AddDeviceTile("Window", "contact")
+	f.AddDeviceTile("Window", "battery")
+	capabilities := append(slices.Repeat([]string{"contactSensor"}, hub.MaxSubscribedCapabilities), "battery")
+	f.executeSQL("UPDATE locations SET subscribed_capabilities = $1", capabilities)
+
+	tiles := f.GetSnapshot(f.owner).Tiles
+
+	assert.Nil(t, tiles[0].IsDelayed)
+	assert.Equal(t, new(true), tiles[1].IsDelayed)
 }

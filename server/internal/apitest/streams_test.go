@@ -22,9 +22,9 @@ func (f *panelFixture) openRemoteStream(user *testserver.Client) *testserver.Str
 
 func (f *panelFixture) waitForSubscribers(expectedCount int) {
 	f.t.Helper()
-	require.Eventually(f.t, func() bool {
+	f.server.WaitUntil(func() bool {
 		return f.server.Redis.PubSubNumSub(stream.ChannelName)[stream.ChannelName] == expectedCount
-	}, 20*time.Second, 5*time.Millisecond)
+	})
 }
 
 func TestHubEventReachesAStreamOnAnotherInstance(t *testing.T) {

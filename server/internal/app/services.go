@@ -11,6 +11,7 @@ import (
 	"tilelight/server/internal/license"
 	"tilelight/server/internal/location"
 	"tilelight/server/internal/media"
+	"tilelight/server/internal/outage"
 	"tilelight/server/internal/panel"
 	"tilelight/server/internal/ratelimit"
 	"tilelight/server/internal/secret"
@@ -28,6 +29,7 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 	accessService := &access.Service{DB: db, Clock: clock}
 	hubGateway := &gateway.Service{
 		DB: db, Clock: clock, Keyring: keyring, Publisher: publisher, Hub: dependencies.Hub, Jobs: runner,
+		RefreshSlots: gateway.NewRefreshSlots(db),
 	}
 
 	locations := &location.Service{
@@ -39,9 +41,10 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 		Mailer: dependencies.Mailer, MailLimitPerClient: settings.MailLimitPerClient,
 		DeleteLocations: locations.DeleteAllLocations,
 	}
+	outages := outage.NewMonitor(db, clock, hubGateway)
 	devices := &device.Service{
 		DB: db, Clock: clock, Limiter: limiter, Publisher: publisher, Access: accessService,
-		Hub: dependencies.Hub, Gateway: hubGateway,
+		Hub: dependencies.Hub, Gateway: hubGateway, Outages: outages,
 	}
 	licenses := &license.Service{
 		DB: db, Clock: clock, Limiter: limiter, Publisher: publisher, Jobs: runner, Mailer: dependencies.Mailer,
@@ -67,6 +70,7 @@ func newServices(dependencies Dependencies, runner *jobs.Runner) httpapi.Service
 
 	accounts.RegisterJobs(runner)
 	hubGateway.RegisterJobs(runner)
+	outages.RegisterJobs(runner)
 	panels.RegisterJobs(runner)
 	locations.RegisterJobs(runner)
 	devices.RegisterJobs(runner)

@@ -5,16 +5,17 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+
+	"tilelight/server/internal/hub"
 )
 
 func TestEverySupportedCapabilityFitsTheSubscriptionLimit(t *testing.T) {
-	const capabilitySubscriptionLimit = 37
 	var everything Description
 	for _, entry := range catalog {
 		everything.Capabilities = append(everything.Capabilities, entry.id)
 	}
 
-	unsubscribed := ListSubscriptions([]Description{everything})[capabilitySubscriptionLimit:]
+	unsubscribed := ListSubscriptions([]Description{everything})[hub.MaxSubscribedCapabilities:]
 
 	for _, entry := range catalog {
 		if !entry.isDisplayOnly {

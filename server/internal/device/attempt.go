@@ -19,13 +19,17 @@ import (
 	"tilelight/server/internal/ratelimit"
 )
 
+// sendTimeout is shorter than the app's request timeout of 20 s, so that no command reaches the hub
+// after the app has reported its failure.
+const sendTimeout = 12 * time.Second
+
 // An attempt past this limit is not logged, which bounds the size of the log.
 var commandLimit = ratelimit.Rule{Name: "commands per user", Limit: 120, Window: time.Minute}
 
 // denialCodes are the errors that are logged as denied rather than failed.
 var denialCodes = []api.ErrorCode{api.ErrorCodeDenied, api.ErrorCodeNotFound, api.ErrorCodePinRequired, api.ErrorCodeLicenseNeeded}
 
-// attempt is one try to send a device command or run a scene through a tile.
+// attempt is one request to send a device command or run a scene through a tile.
 type attempt struct {
 	grant    access.TileGrant
 	location database.Location
@@ -62,7 +66,15 @@ func (s *Service) sendAttempt(ctx context.Context, current attempt, send func(co
 	if err := s.logAttempt(ctx, current, nil); err != nil {
 		return err
 	}
-	err := s.Gateway.CallForLocation(ctx, current.location, func(token hub.Token) error { return send(ctx, token) })
+	err := s.Gateway.CallForLocation(ctx, current.location, func(token hub.Token) error {
+		remainingTime := sendTimeout - s.Clock.Since(current.log.CreatedAt)
+		if remainingTime <= 0 {
+			return fmt.Errorf("%w: command was not sent within %s", hub.ErrUnavailable, sendTimeout)
+		}
+		sendCtx, cancel := context.WithTimeout(ctx, remainingTime)
+		defer cancel()
+		return send(sendCtx, token)
+	})
 
 	// Either result shows that the stored data is out of date: the target is gone, or an outage is over.
 	isTargetMissing := errors.Is(err, hub.ErrNotFound)

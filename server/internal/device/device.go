@@ -13,6 +13,7 @@ import (
 	"tilelight/server/internal/hub"
 	"tilelight/server/internal/hub/gateway"
 	"tilelight/server/internal/jobs"
+	"tilelight/server/internal/outage"
 	"tilelight/server/internal/ratelimit"
 	"tilelight/server/internal/stream"
 )
@@ -32,6 +33,7 @@ type Service struct {
 	Access    *access.Service
 	Hub       hub.Client
 	Gateway   *gateway.Service
+	Outages   *outage.Monitor
 	Limiter   *ratelimit.Limiter
 	Publisher *stream.Publisher
 }

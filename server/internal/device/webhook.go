@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -13,6 +14,8 @@ import (
 	"tilelight/server/internal/hub"
 	"tilelight/server/internal/hub/gateway"
 )
+
+const webhookTimeout = 15 * time.Second
 
 // ReceiveWebhook authenticates request and applies its events to the locations of its install. It
 // accepts events that it has no use for, because the hub disables a target that fails.
@@ -25,10 +28,20 @@ func (s *Service) ReceiveWebhook(ctx context.Context, request hub.WebhookRequest
 		return apperror.InvalidField("body", "%s", err)
 	case err != nil:
 		return gateway.ToAppError(err)
-	case notification.IsUninstalled:
+	}
+	// The hub does not deliver an event again, so store it even if the hub has stopped waiting.
+	if err = s.applyNotification(context.WithoutCancel(ctx), notification); err != nil {
+		s.Outages.RecordMissedWebhooks(notification.InstallID)
+	}
+	return err
+}
+
+func (s *Service) applyNotification(ctx context.Context, notification hub.Notification) error {
+	ctx, cancel := context.WithTimeout(ctx, webhookTimeout)
+	defer cancel()
+	if notification.IsUninstalled {
 		return s.Gateway.RecordUninstall(ctx, notification.InstallID)
 	}
-
 	connectors, err := s.DB.ListInstallConnectors(ctx, notification.InstallID)
 	if err != nil {
 		return fmt.Errorf("list connectors of install %s: %w", notification.InstallID, err)
@@ -38,14 +51,14 @@ func (s *Service) ReceiveWebhook(ctx context.Context, request hub.WebhookRequest
 		if connector.RequireActive(row, s.Clock.Now()) != nil {
 			continue
 		}
-		if err := s.applyNotification(ctx, row.LocationID, notification); err != nil {
+		if err := s.applyEvents(ctx, row.LocationID, notification); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) applyNotification(ctx context.Context, locationID uuid.UUID, notification hub.Notification) error {
+func (s *Service) applyEvents(ctx context.Context, locationID uuid.UUID, notification hub.Notification) error {
 	batch := newReportBatch(locationID, s.Clock.Now(), nil)
 	for _, event := range notification.StateEvents {
 		batch.addState(event.DeviceID, event.State)

@@ -12,6 +12,7 @@ import (
 
 	"tilelight/server/api"
 	"tilelight/server/internal/apperror"
+	"tilelight/server/internal/database"
 )
 
 // statusClientClosedRequest is nginx's status for a request whose client disconnected. It is only logged.
@@ -86,12 +87,15 @@ func toAppError(err error) *apperror.Error {
 	if appErr, ok := errors.AsType[*apperror.Error](err); ok {
 		return appErr
 	}
+	// A concurrent request deleted a row between the access check and its use.
+	if database.IsNoRows(err) {
+		return apperror.NotFound("resource")
+	}
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
 		switch pgErr.Code {
 		case pgerrcode.CharacterNotInRepertoire, pgerrcode.UntranslatableCharacter:
 			return apperror.New(api.ErrorCodeInvalidRequest, "text must be UTF-8 without NUL characters")
 		case pgerrcode.ForeignKeyViolation:
-			// A concurrent request deleted the row between the access check and the write.
 			return apperror.NotFound("referenced resource")
 		}
 	}

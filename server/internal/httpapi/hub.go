@@ -48,7 +48,9 @@ func (h *handlers) ReceiveHubWebhook(c *gin.Context) {
 		err = apperror.LimitExceeded(api.ErrorCodeBodyTooLarge, maxWebhookBodyBytes, "bytes per webhook")
 	}
 	if err == nil {
-		err = h.Devices.ReceiveWebhook(c.Request.Context(), hub.WebhookRequest{Path: c.Request.URL.Path, Header: c.Request.Header, Body: body})
+		err = h.Devices.ReceiveWebhook(c.Request.Context(), hub.WebhookRequest{
+			ClientID: getClientID(c), Path: c.Request.URL.Path, Header: c.Request.Header, Body: body,
+		})
 	}
 	respond(c, http.StatusOK, gin.H{}, err)
 }

@@ -8,6 +8,10 @@ import (
 	"time"
 )
 
+// MaxSubscribedCapabilities is the platform's limit of 40 subscriptions per install, less those for
+// health, device and scene events.
+const MaxSubscribedCapabilities = 37
+
 // Client errors. Any other error is a defect in the request or in the response.
 var (
 	// ErrUnauthorized means that the hub refused the access token, refresh token or consent code.
@@ -49,7 +53,7 @@ type Client interface {
 	ExecuteScene(ctx context.Context, token Token, sceneID string) error
 
 	// Subscribe requests webhooks for health and lifecycle events and for capabilities, which is
-	// ordered by descending priority: those past the platform's limit get no events.
+	// ordered by descending priority: those past MaxSubscribedCapabilities get no events.
 	Subscribe(ctx context.Context, token Token, locationID string, capabilities []string) error
 	// ReceiveWebhook authenticates and decodes request. It completes a handshake message itself and
 	// returns an empty Notification for it.
@@ -64,9 +68,11 @@ type Token struct {
 	ExpiresAt    time.Time `json:"expiresAt"`
 }
 
-// WebhookRequest holds the parts of a POST request that its signature covers.
+// WebhookRequest is a POST request that has not been authenticated yet.
 type WebhookRequest struct {
-	Path   string
-	Header http.Header
-	Body   []byte
+	// ClientID identifies the sender for rate limits.
+	ClientID string
+	Path     string
+	Header   http.Header
+	Body     []byte
 }

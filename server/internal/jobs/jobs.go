@@ -14,6 +14,13 @@ import (
 	"github.com/robfig/cron/v3"
 )
 
+// The queues. A task in BulkQueue runs only while DefaultQueue is empty, so that a backlog of periodic
+// work delays nothing that a user waits for.
+const (
+	DefaultQueue = "default"
+	BulkQueue    = "bulk"
+)
+
 const (
 	workerCount    = 10
 	enqueueTimeout = 5 * time.Second
@@ -112,6 +119,8 @@ func (r *Runner) Run(ctx context.Context) error {
 
 	workers := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
 		Concurrency:              workerCount,
+		Queues:                   map[string]int{DefaultQueue: 2, BulkQueue: 1},
+		StrictPriority:           true,
 		DelayedTaskCheckInterval: time.Second,
 		Logger:                   asynqLogger{},
 		LogLevel:                 asynq.WarnLevel,

@@ -22,6 +22,20 @@ type hubContents struct {
 	hasScenes bool
 }
 
+// syncContents copies the hub's contents to the database and returns the capabilities to subscribe to.
+func (s *Service) syncContents(ctx context.Context, location database.Location, isFull bool) ([]string, error) {
+	contents, err := s.readContents(ctx, location, isFull)
+	if err != nil {
+		return nil, fmt.Errorf("read contents: %w", err)
+	}
+	capabilities, err := s.storeContents(ctx, contents)
+	if err != nil {
+		return nil, fmt.Errorf("store contents: %w", err)
+	}
+	s.Publisher.PublishLocationChange(ctx, location.ID)
+	return capabilities, nil
+}
+
 // readContents makes one hub call, or three for a full sync.
 func (s *Service) readContents(ctx context.Context, location database.Location, isFull bool) (hubContents, error) {
 	contents := hubContents{Inventory: device.Inventory{Location: location, ReadAt: s.Clock.Now()}}

@@ -122,7 +122,12 @@ func (s *Service) DeleteAllLocations(ctx context.Context, ownerID uuid.UUID) err
 }
 
 func (s *Service) deleteLocations(ctx context.Context, params database.DeleteLocationsParams) error {
-	rows, err := s.DB.DeleteLocations(ctx, params)
+	var rows []database.DeleteLocationsRow
+	// The cascade locks devices before panels, and an edit locks them in the opposite order.
+	err := s.DB.RunInOwnerTx(ctx, params.OwnerID, func(queries *database.Queries) (err error) {
+		rows, err = queries.DeleteLocations(ctx, params)
+		return err
+	})
 	if err != nil {
 		return fmt.Errorf("delete locations of user %s: %w", params.OwnerID, err)
 	}

@@ -24,10 +24,10 @@ const (
 	// syncJitter spreads out the locations that became due together during a restart or an outage.
 	syncJitter = 2 * time.Minute
 
+	// syncLease is the time after which a sync is repeated if its instance has not finished it.
+	syncLease = 90 * time.Second
+
 	manualSyncInterval = time.Minute
-	subscriptionRetry  = 5 * time.Minute
-	// subscriptionFollowUp is the delay of the sync that covers the time between a read and a new subscription.
-	subscriptionFollowUp = 2 * time.Minute
 )
 
 // SyncLocation runs a full sync now, unless one began within manualSyncInterval. The response reports a
@@ -51,9 +51,8 @@ func (s *Service) SyncLocation(ctx context.Context, principal access.Principal, 
 // claims it first. A hub failure is recorded on the location and retried, and is not an error.
 func (s *Service) syncIfDue(ctx context.Context, locationID uuid.UUID) error {
 	now := s.Clock.Now()
-	isFull, err := s.DB.ClaimSync(ctx, database.ClaimSyncParams{
-		ID: locationID, Now: now, NextSyncAt: now.Add(syncInterval - rand.N(syncJitter)), NextFullSyncAt: now.Add(fullSyncInterval),
-	})
+	leaseEndsAt := now.Add(syncLease)
+	isFull, err := s.DB.ClaimSync(ctx, database.ClaimSyncParams{ID: locationID, Now: now, LeaseEndsAt: leaseEndsAt})
 	if database.IsNoRows(err) {
 		return nil
 	}
@@ -61,58 +60,38 @@ func (s *Service) syncIfDue(ctx context.Context, locationID uuid.UUID) error {
 		return fmt.Errorf("claim sync of location %s: %w", locationID, err)
 	}
 	location, isActive, err := s.Gateway.GetActiveLocation(ctx, locationID)
-	if err != nil || !isActive {
+	if err != nil {
 		return err
 	}
-
-	contents, err := s.readContents(ctx, location, isFull)
-	if err != nil {
-		return s.recordReadFailure(ctx, location, err)
+	var capabilities []string
+	var syncErr error
+	if isActive {
+		capabilities, syncErr = s.syncContents(ctx, location, isFull)
 	}
-	capabilities, err := s.storeContents(ctx, contents)
-	if errors.Is(err, errSuperseded) {
+	err = s.DB.FinishSync(ctx, database.FinishSyncParams{
+		ID: locationID, LeaseEndsAt: leaseEndsAt,
+		NextSyncAt: now.Add(syncInterval - rand.N(syncJitter)), NextFullSyncAt: now.Add(fullSyncInterval),
+	})
+	switch {
+	case err != nil:
+		return fmt.Errorf("finish sync of location %s: %w", locationID, err)
+	case syncErr != nil:
+		return s.recordSyncFailure(ctx, location, syncErr)
+	case isActive && (isFull || !slices.Equal(capabilities, location.SubscribedCapabilities)):
+		return s.updateSubscriptions(ctx, location, capabilities)
+	default:
 		return nil
 	}
-	if err != nil {
-		return fmt.Errorf("store contents of location %s: %w", locationID, err)
-	}
-	s.Publisher.PublishLocationChange(ctx, locationID)
-
-	if isFull || !slices.Equal(capabilities, location.SubscribedCapabilities) {
-		return s.updateSubscriptions(ctx, location, capabilities)
-	}
-	return nil
 }
 
-func (s *Service) recordReadFailure(ctx context.Context, location database.Location, readErr error) error {
-	slog.Warn("read location from the hub", "locationId", location.ID, "error", readErr)
-	if errors.Is(readErr, hub.ErrUnauthorized) {
+func (s *Service) recordSyncFailure(ctx context.Context, location database.Location, syncErr error) error {
+	if errors.Is(syncErr, errSuperseded) {
+		return nil
+	}
+	slog.Warn("sync location", "locationId", location.ID, "error", syncErr)
+	if errors.Is(syncErr, hub.ErrUnauthorized) {
 		// The gateway has marked the authorization as refused, and only a new consent helps.
 		return nil
 	}
-	return s.Gateway.MarkUnreachable(ctx, location)
-}
-
-func (s *Service) updateSubscriptions(ctx context.Context, location database.Location, capabilities []string) error {
-	err := s.Gateway.Call(ctx, location.AuthorizationID, func(token hub.Token) error {
-		return s.Hub.Subscribe(ctx, token, location.HubLocationID, capabilities)
-	})
-	if err != nil {
-		slog.Warn("subscribe to hub events", "locationId", location.ID, "error", err)
-		if errors.Is(err, hub.ErrRateLimited) || errors.Is(err, hub.ErrUnavailable) {
-			return s.Gateway.ScheduleFullSync(ctx, location.ID, subscriptionRetry)
-		}
-		// A rejection is likely to repeat, so it waits for the next regular sync.
-		return nil
-	}
-	if slices.Equal(capabilities, location.SubscribedCapabilities) {
-		return nil
-	}
-	err = s.DB.SetSubscribedCapabilities(ctx, database.SetSubscribedCapabilitiesParams{
-		ID: location.ID, Capabilities: capabilities, FollowUpAt: s.Clock.Now().Add(subscriptionFollowUp),
-	})
-	if err != nil {
-		return fmt.Errorf("store subscriptions of location %s: %w", location.ID, err)
-	}
-	return nil
+	return s.Gateway.RecordOutage(ctx, location)
 }

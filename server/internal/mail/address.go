@@ -21,7 +21,12 @@ func NormalizeAddress(field, input string) (string, error) {
 // isPlainAddress excludes forms that RFC 5322 allows and no mail provider issues: a local part that
 // needs quoting, a domain literal, and a domain without a dot.
 func isPlainAddress(address string) bool {
-	_, domain, _ := strings.Cut(address, "@")
+	domain := getDomain(address)
 	isUnquoted := (&mail.Address{Address: address}).String() == "<"+address+">"
 	return isUnquoted && strings.Contains(domain, ".") && !strings.HasPrefix(domain, "[")
+}
+
+func getDomain(address string) string {
+	_, domain, _ := strings.Cut(address, "@")
+	return domain
 }

@@ -3,10 +3,12 @@ package mail
 
 import (
 	"context"
+	"crypto/rand"
 	"embed"
 	"fmt"
 	htmltemplate "html/template"
 	"io"
+	"net/mail"
 	"strings"
 	texttemplate "text/template"
 	"time"
@@ -49,6 +51,10 @@ type SMTPSender struct {
 
 // Send delivers message, waiting at most sendTimeout.
 func (s SMTPSender) Send(ctx context.Context, message Message) error {
+	from, err := mail.ParseAddress(s.Config.From)
+	if err != nil {
+		return fmt.Errorf("parse MAIL_FROM: %w", err)
+	}
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 
@@ -56,7 +62,9 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 	result := make(chan error, 1)
 	go func() {
 		dialer := gomail.NewDialer(s.Config.Host, s.Config.Port, s.Config.Username, s.Config.Password)
-		result <- dialer.DialAndSend(Render(s.Config.From, message))
+		// Some relays refuse the default, "localhost".
+		dialer.LocalName = getDomain(from.Address)
+		result <- dialer.DialAndSend(Render(*from, message))
 	}()
 	select {
 	case err := <-result:
@@ -67,9 +75,11 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 }
 
 // Render builds the MIME message for message, sent by the address from.
-func Render(from string, message Message) *gomail.Message {
+func Render(from mail.Address, message Message) *gomail.Message {
 	mimeMessage := gomail.NewMessage()
-	mimeMessage.SetHeader("From", from)
+	// gomail adds no Message-ID, and Gmail rejects mail without one.
+	mimeMessage.SetHeader("Message-ID", "<"+rand.Text()+"@"+getDomain(from.Address)+">")
+	mimeMessage.SetAddressHeader("From", from.Address, from.Name)
 	mimeMessage.SetAddressHeader("To", message.To, "")
 	mimeMessage.SetHeader("Subject", strings.Join(strings.Fields(message.Subject), " "))
 	mimeMessage.AddAlternativeWriter("text/plain", func(w io.Writer) error { return textTemplate.Execute(w, message) })

@@ -16,6 +16,8 @@ import (
 	"tilelight/server/internal/mail"
 )
 
+var sender = netmail.Address{Name: "Tilelight Zürich", Address: "hello@tilelight.test"}
+
 type parsedMessage struct {
 	header     netmail.Header
 	text, html string
@@ -25,7 +27,7 @@ func renderAndParse(t *testing.T, message mail.Message) parsedMessage {
 	t.Helper()
 	message.To = "guest@example.test"
 	var encoded bytes.Buffer
-	_, err := mail.Render("hello@tilelight.test", message).WriteTo(&encoded)
+	_, err := mail.Render(sender, message).WriteTo(&encoded)
 	require.NoError(t, err)
 	parsed, err := netmail.ReadMessage(&encoded)
 	require.NoError(t, err)
@@ -48,6 +50,17 @@ func TestCodeAppearsInTextAndHTML(t *testing.T) {
 
 	assert.Contains(t, message.text, "042137")
 	assert.Contains(t, message.html, ">042137<")
+}
+
+func TestSenderNameCanHoldNonASCIICharacters(t *testing.T) {
+	senders, err := renderAndParse(t, mail.Message{}).header.AddressList("From")
+
+	require.NoError(t, err)
+	assert.Equal(t, sender, *senders[0])
+}
+
+func TestMessageHasAnIDInTheSendersDomain(t *testing.T) {
+	assert.Regexp(t, `^<\w+@tilelight\.test>$`, renderAndParse(t, mail.Message{}).header.Get("Message-ID"))
 }
 
 func TestMarkupStaysTextInTheHTMLPart(t *testing.T) {

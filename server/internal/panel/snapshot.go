@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -12,6 +13,7 @@ import (
 	"tilelight/server/internal/access"
 	"tilelight/server/internal/connector"
 	"tilelight/server/internal/database"
+	"tilelight/server/internal/hub"
 	"tilelight/server/internal/stream"
 	"tilelight/server/internal/theme"
 )
@@ -37,12 +39,18 @@ func (s *Service) LoadSnapshot(ctx context.Context, audience access.Audience) (s
 	var snapshot stream.Snapshot
 	// With repeatable read, the content is exactly that of the version, so a stream can continue from it.
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.DB.Pool, options, func(tx pgx.Tx) (err error) {
+	err := pgx.BeginTxFunc(ctx, s.DB.Pool, options, func(tx pgx.Tx) error {
 		queries := s.DB.WithTx(tx)
-		if snapshot, err = s.readPanelDetails(ctx, queries, audience); err != nil {
+		details, err := queries.GetPanelDetails(ctx, database.GetPanelDetailsParams{ID: audience.PanelID, DefaultThemeID: theme.DefaultID})
+		if err != nil {
+			return mapNoRows(err, "panel")
+		}
+		snapshot = newSnapshot(details, audience, s.Clock.Now())
+		if err := s.readContent(ctx, queries, audience, &snapshot); err != nil {
 			return err
 		}
-		return s.readContent(ctx, queries, audience, &snapshot)
+		markDelayedTiles(snapshot.Body.Tiles, details.Location.SubscribedCapabilities)
+		return nil
 	})
 	if err != nil {
 		return stream.Snapshot{}, fmt.Errorf("load snapshot of panel %s: %w", audience.PanelID, err)
@@ -50,13 +58,8 @@ func (s *Service) LoadSnapshot(ctx context.Context, audience access.Audience) (s
 	return snapshot, nil
 }
 
-// readPanelDetails returns a snapshot without the tiles and what they refer to.
-func (s *Service) readPanelDetails(ctx context.Context, queries *database.Queries, audience access.Audience) (stream.Snapshot, error) {
-	row, err := queries.GetPanelDetails(ctx, database.GetPanelDetailsParams{ID: audience.PanelID, DefaultThemeID: theme.DefaultID})
-	if err != nil {
-		return stream.Snapshot{}, mapNoRows(err, "panel")
-	}
-	now := s.Clock.Now()
+// newSnapshot returns a snapshot without the tiles and what they refer to.
+func newSnapshot(row database.GetPanelDetailsRow, audience access.Audience, now time.Time) stream.Snapshot {
 	body := api.PanelSnapshot{
 		Panel: toAPIPanel(row.Panel),
 		Theme: theme.ToAPITheme(row.Theme),
@@ -75,7 +78,16 @@ func (s *Service) readPanelDetails(ctx context.Context, queries *database.Querie
 		body.Location.TrialEndsAt = &row.Connector.TrialEndsAt
 	}
 	version := access.Version{PanelRevision: row.Panel.Revision, LocationRevision: row.Location.Revision, ConnectorState: body.ConnectorState}
-	return stream.Snapshot{Body: body, Version: version}, nil
+	return stream.Snapshot{Body: body, Version: version}
+}
+
+// markDelayedTiles flags each tile whose capability is past the subscription limit in capabilities.
+func markDelayedTiles(tiles []api.Tile, capabilities []string) {
+	for index, tile := range tiles {
+		if tile.Capability != nil && slices.Index(capabilities, *tile.Capability) >= hub.MaxSubscribedCapabilities {
+			tiles[index].IsDelayed = new(true)
+		}
+	}
 }
 
 func (s *Service) readContent(ctx context.Context, queries *database.Queries, audience access.Audience, snapshot *stream.Snapshot) error {

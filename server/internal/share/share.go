@@ -20,6 +20,8 @@ import (
 	"tilelight/server/internal/stream"
 )
 
+const maxDurationYears = 100
+
 // Service holds the sharing rules.
 type Service struct {
 	DB        *database.DB
@@ -115,8 +117,9 @@ func (s *Service) getOwnedShare(ctx context.Context, principal access.Principal,
 }
 
 func (s *Service) validateEndsAt(endsAt *time.Time) error {
-	if endsAt != nil && !endsAt.After(s.Clock.Now()) {
-		return apperror.InvalidField("endsAt", "must be in the future")
+	// The upper bound excludes a time that is past the year 9999 in UTC, which JSON cannot encode.
+	if now := s.Clock.Now(); endsAt != nil && (!endsAt.After(now) || endsAt.After(now.AddDate(maxDurationYears, 0, 0))) {
+		return apperror.InvalidField("endsAt", "must be within the next %d years", maxDurationYears)
 	}
 	return nil
 }

@@ -164,6 +164,17 @@ func TestStreamClosesWhenTheDatabaseLosesItsLatestRevisions(t *testing.T) {
 	f.requireEvents(subscription, "closed")
 }
 
+func TestStreamClosesWhenTheDatabaseLosesAPanelEdit(t *testing.T) {
+	f := newFixture(t)
+	f.store.panelRevision.Store(5)
+	subscription := f.openStream()
+
+	f.store.panelRevision.Store(4)
+	f.clock.Advance(recheckInterval)
+
+	f.requireEvents(subscription, "closed")
+}
+
 func TestShutdownClosesStreamsAndRefusesNewOnes(t *testing.T) {
 	f := newFixture(t)
 	subscription := f.openStream()

@@ -62,6 +62,11 @@ func (f *feed) observeVersion(version access.Version) {
 	f.latestRevision = max(f.latestRevision, version.LocationRevision)
 }
 
+// getLatestVersion returns the highest revisions that are known to be committed.
+func (f *feed) getLatestVersion() access.Version {
+	return access.Version{PanelRevision: f.required.PanelRevision, LocationRevision: f.latestRevision}
+}
+
 func (f *feed) requireRevision(locationRevision int64) {
 	f.required.LocationRevision = max(f.required.LocationRevision, locationRevision)
 }

@@ -53,7 +53,7 @@ func (b *Broker) runRechecks(ctx context.Context) {
 }
 
 func (b *Broker) recheckSubscriptions(ctx context.Context, isPeriodic bool) error {
-	subscriptions, revisionsByFeed := b.takeRecheckTargets(isPeriodic)
+	subscriptions, knownVersions := b.takeRecheckTargets(isPeriodic)
 	if len(subscriptions) == 0 {
 		return nil
 	}
@@ -72,36 +72,37 @@ func (b *Broker) recheckSubscriptions(ctx context.Context, isPeriodic bool) erro
 			b.removeAccess(ctx, subscription)
 		}
 	}
-	b.closeRolledBackFeeds(subscriptions, views, revisionsByFeed)
+	b.closeRolledBackFeeds(subscriptions, views, knownVersions)
 	b.applyViews(subscriptions, views, isPeriodic)
 	return nil
 }
 
-// takeRecheckTargets returns the subscriptions to check, and the latestRevision of each one's feed.
-func (b *Broker) takeRecheckTargets(isPeriodic bool) (subscriptions []*Subscription, revisionsByFeed map[*feed]int64) {
+// takeRecheckTargets returns the subscriptions to check, and the latest version of each one's feed.
+func (b *Broker) takeRecheckTargets(isPeriodic bool) (subscriptions []*Subscription, knownVersions map[*feed]access.Version) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	targets := b.subscriptions
 	if !isPeriodic {
 		targets, b.pendingRechecks = b.pendingRechecks, map[*Subscription]struct{}{}
 	}
-	revisionsByFeed = map[*feed]int64{}
+	knownVersions = map[*feed]access.Version{}
 	for subscription := range targets {
 		if subscription.feed != nil {
 			subscriptions = append(subscriptions, subscription)
-			revisionsByFeed[subscription.feed] = subscription.feed.latestRevision
+			knownVersions[subscription.feed] = subscription.feed.getLatestVersion()
 		}
 	}
-	return subscriptions, revisionsByFeed
+	return subscriptions, knownVersions
 }
 
 // closeRolledBackFeeds closes the streams that were ahead of the database before views was read. After
 // a crash or failover, PostgreSQL can reuse revisions, whose events those streams would skip.
-func (b *Broker) closeRolledBackFeeds(subscriptions []*Subscription, views map[access.ViewKey]access.View, revisionsByFeed map[*feed]int64) {
+func (b *Broker) closeRolledBackFeeds(subscriptions []*Subscription, views map[access.ViewKey]access.View, knownVersions map[*feed]access.Version) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	for _, checked := range subscriptions {
-		if views[checked.key].Version.LocationRevision < revisionsByFeed[checked.feed] {
+		stored, known := views[checked.key].Version, knownVersions[checked.feed]
+		if stored.LocationRevision < known.LocationRevision || stored.PanelRevision < known.PanelRevision {
 			for subscription := range checked.feed.subscriptions {
 				b.closeSubscription(subscription, nil)
 			}

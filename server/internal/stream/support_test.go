@@ -35,6 +35,7 @@ func TestMain(m *testing.M) {
 type fakeStore struct {
 	AccessChecker
 	revision, loadCount atomic.Int64
+	panelRevision       atomic.Int64
 	isUnavailable       atomic.Bool
 	// loadBarrier, while locked, blocks each load after it has read the revision.
 	loadBarrier sync.Mutex
@@ -47,7 +48,9 @@ func (s *fakeStore) readView() (access.View, error) {
 	return access.View{
 		Audience:   access.Audience{PanelID: panelID, Role: api.RoleOwner},
 		LocationID: locationID,
-		Version:    access.Version{LocationRevision: s.revision.Load(), ConnectorState: api.ConnectorStateTrial},
+		Version: access.Version{
+			PanelRevision: s.panelRevision.Load(), LocationRevision: s.revision.Load(), ConnectorState: api.ConnectorStateTrial,
+		},
 	}, nil
 }
 

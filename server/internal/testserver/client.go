@@ -58,6 +58,20 @@ func (c *Client) Delete(path string) *Response { return c.Send(http.MethodDelete
 
 // Send sends a request. A string body is sent unchanged; any other non-nil body is encoded as JSON.
 func (c *Client) Send(method, path string, body any) *Response {
+	return c.Do(c.newJSONRequest(method, path, body))
+}
+
+// TrySend is Send for an instance that may be down. It reports whether a 2xx response arrived.
+func (c *Client) TrySend(method, path string, body any) bool {
+	response, err := c.server.transport.RoundTrip(c.newJSONRequest(method, path, body))
+	if err != nil {
+		return false
+	}
+	defer response.Body.Close()
+	return response.StatusCode/100 == 2
+}
+
+func (c *Client) newJSONRequest(method, path string, body any) *http.Request {
 	var encoded []byte
 	switch body := body.(type) {
 	case nil:
@@ -70,7 +84,7 @@ func (c *Client) Send(method, path string, body any) *Response {
 	}
 	request := c.NewRequest(method, path, bytes.NewReader(encoded))
 	request.Header.Set("Content-Type", "application/json")
-	return c.Do(request)
+	return request
 }
 
 // NewRequest builds a request that carries the client's token.

@@ -2,13 +2,13 @@ package testserver
 
 import (
 	"errors"
+	"slices"
 
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/require"
 )
 
 const (
-	queueName     = "default"
 	maxTaskCount  = 1000
 	maxTaskRounds = 10
 )
@@ -33,7 +33,7 @@ func (s *Server) RunTasks() error {
 			}
 			err := s.App.Jobs.ProcessTask(s.t.Context(), asynq.NewTask(task.Type, task.Payload))
 			if err == nil || task.MaxRetry == 0 || errors.Is(err, asynq.SkipRetry) {
-				require.NoError(s.t, inspector.DeleteTask(queueName, task.ID))
+				require.NoError(s.t, inspector.DeleteTask(task.Queue, task.ID))
 			}
 			errorsByTaskID[task.ID] = err
 			joinedErr = errors.Join(joinedErr, err)
@@ -42,16 +42,18 @@ func (s *Server) RunTasks() error {
 	return joinedErr
 }
 
-// ListTasks returns the queued tasks, followed by the delayed ones.
+// ListTasks returns the queued and the delayed tasks of every queue.
 func (s *Server) ListTasks() []*asynq.TaskInfo {
 	s.t.Helper()
 	inspector := asynq.NewInspectorFromRedisClient(s.dependencies.Redis)
-	pending, err := inspector.ListPendingTasks(queueName, asynq.PageSize(maxTaskCount))
-	if errors.Is(err, asynq.ErrQueueNotFound) {
-		return nil
+	queueNames, err := inspector.Queues()
+	require.NoError(s.t, err)
+	var tasks []*asynq.TaskInfo
+	for _, queueName := range queueNames {
+		pending, pendingErr := inspector.ListPendingTasks(queueName, asynq.PageSize(maxTaskCount))
+		scheduled, scheduledErr := inspector.ListScheduledTasks(queueName, asynq.PageSize(maxTaskCount))
+		require.NoError(s.t, errors.Join(pendingErr, scheduledErr))
+		tasks = slices.Concat(tasks, pending, scheduled)
 	}
-	require.NoError(s.t, err)
-	scheduled, err := inspector.ListScheduledTasks(queueName, asynq.PageSize(maxTaskCount))
-	require.NoError(s.t, err)
-	return append(pending, scheduled...)
+	return tasks
 }

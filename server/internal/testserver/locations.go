@@ -167,9 +167,14 @@ func (l *LinkedLocation) AddScene(name string) api.Scene {
 	return scenes[slices.IndexFunc(scenes, func(scene api.Scene) bool { return scene.Name == name })]
 }
 
-// SendWebhook delivers notification. Its InstallID defaults to the location's latest install.
+// SendWebhook delivers notification and requires the server to accept it.
 func (l *LinkedLocation) SendWebhook(notification hub.Notification) {
 	l.server.t.Helper()
+	l.PostWebhook(notification).RequireSuccess()
+}
+
+// PostWebhook sends notification. Its InstallID defaults to the location's latest install.
+func (l *LinkedLocation) PostWebhook(notification hub.Notification) *Response {
 	if installs := l.server.Hub.ListInstalls(l.HubLocationID); notification.InstallID == "" {
 		notification.InstallID = installs[len(installs)-1].Token.InstallID
 	}
@@ -178,5 +183,5 @@ func (l *LinkedLocation) SendWebhook(notification hub.Notification) {
 	sender := l.server.NewClient("")
 	request := sender.NewRequest(http.MethodPost, "/hub/webhook", bytes.NewReader(body))
 	request.Header.Set("Authorization", hubtest.WebhookAuthorization)
-	sender.Do(request).RequireSuccess()
+	return sender.Do(request)
 }

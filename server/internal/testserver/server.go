@@ -22,6 +22,9 @@ import (
 // AppURL is the configured origin of both the API and the web app.
 const AppURL = "https://tilelight.test"
 
+// PoolSize is the number of PostgreSQL connections of an instance.
+const PoolSize = 4
+
 // StartTime is the fake clock's initial time.
 var StartTime = time.Date(2027, time.January, 8, 12, 0, 0, 0, time.UTC)
 
@@ -35,9 +38,11 @@ type Server struct {
 	Mailbox *Mailbox
 	Hub     *hubtest.Hub
 
-	t            testing.TB
-	dependencies app.Dependencies
-	transport    http.RoundTripper
+	t              testing.TB
+	dependencies   app.Dependencies
+	transport      http.RoundTripper
+	httpServer     *httptest.Server
+	databaseDialer *dialer
 }
 
 // Option changes an instance's dependencies before it connects and is wired.
@@ -80,34 +85,4 @@ func New(t testing.TB, options ...Option) *Server {
 	}
 	server.startInstance()
 	return server
-}
-
-// AddInstance starts another instance on the same database, Redis and fakes, with its own connections.
-func (s *Server) AddInstance() *Server {
-	s.t.Helper()
-	instance := *s
-	instance.startInstance()
-	return &instance
-}
-
-func (s *Server) startInstance() {
-	s.t.Helper()
-	var err error
-	s.DB, err = database.Connect(s.t.Context(), s.dependencies.Config.DatabaseURL)
-	require.NoError(s.t, err)
-	s.dependencies.DB = s.DB
-	s.dependencies.Redis, err = app.NewRedisClient(s.dependencies.Config.RedisURL)
-	require.NoError(s.t, err)
-	s.t.Cleanup(func() { s.dependencies.Close() })
-
-	s.App, err = app.New(s.dependencies)
-	require.NoError(s.t, err)
-	httpServer := httptest.NewServer(s.App.Handler)
-	s.t.Cleanup(httpServer.Close)
-	s.URL = httpServer.URL
-	s.transport = httpServer.Client().Transport
-
-	brokerResult := make(chan error)
-	go func() { brokerResult <- s.App.Services.Streams.Run(s.t.Context()) }()
-	s.t.Cleanup(func() { require.NoError(s.t, <-brokerResult) })
 }

@@ -64,6 +64,12 @@ func (s *Stream) ReadDeviceState() api.DeviceStateEvent {
 func (s *Stream) RequireAccessRemoved(expectedReason api.AccessRemovedEventReason) {
 	s.server.t.Helper()
 	require.Equal(s.server.t, expectedReason, ReadEvent[api.AccessRemovedEvent](s, stream.AccessRemovedEvent).Reason)
+	s.RequireClosed()
+}
+
+// RequireClosed requires the stream to end without another event.
+func (s *Stream) RequireClosed() {
+	s.server.t.Helper()
 	ReadEvent[any](s, closedEvent)
 }
 

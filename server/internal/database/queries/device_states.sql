@@ -6,8 +6,8 @@ SELECT * FROM device_states WHERE device_id = ANY(@device_ids::uuid[]) ORDER BY 
 -- revision if anything changed, and returns the changed states. The location row is locked first, so
 -- that revisions follow the order of commits and concurrent writers cannot deadlock.
 --
--- The commit does not wait for the disk, which would hold that lock several times longer. A crash of
--- PostgreSQL loses the webhooks of its downtime anyway, and the next sync repairs both.
+-- The commit does not wait for the disk, which would hold that lock several times longer. The outage
+-- monitor detects a crash of PostgreSQL and has every location synced.
 WITH locked AS (
     SELECT locations.id, locations.revision + 1 AS next_revision, locations.temperature_scale,
         set_config('synchronous_commit', 'off', true) AS commit_mode
@@ -24,7 +24,12 @@ WITH locked AS (
 ), accepted AS (
     SELECT reports.device_id, reports.component, reports.capability, reports.attribute, reports.value,
         coalesce(reports.unit, stored.unit) AS unit,
-        CASE WHEN reports.value <> stored.value THEN reports.changed_at ELSE stored.updated_at END AS updated_at,
+        CASE
+            WHEN reports.value = stored.value THEN stored.updated_at
+            -- Changes within one second keep their order in the history.
+            WHEN reports.changed_at <= stored.updated_at THEN stored.updated_at + interval '1 millisecond'
+            ELSE reports.changed_at
+        END AS updated_at,
         coalesce(reports.reported_at, stored.reported_at) AS reported_at,
         reports.value <> stored.value AS has_new_value,
         reports.value <> stored.value OR coalesce(reports.unit, stored.unit) IS DISTINCT FROM stored.unit AS is_changed

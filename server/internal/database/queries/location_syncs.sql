@@ -16,7 +16,8 @@ UPDATE locations SET next_sync_at = @now, next_full_sync_at = @now, last_sync_at
 WHERE id = @id AND last_sync_attempt_at <= @latest_attempt_at;
 
 -- name: ClaimSync :one
--- Of several concurrent callers, one gets the row. Returns whether the sync is a full one.
+-- Of several concurrent callers, one gets the row. Returns whether the sync is a full one. The sync is
+-- due again at lease_ends_at, unless FinishSync follows.
 WITH due AS (
     SELECT locations.id, next_full_sync_at <= @now::timestamptz AS is_full
     FROM locations
@@ -24,11 +25,18 @@ WITH due AS (
     FOR NO KEY UPDATE
 )
 UPDATE locations
-SET last_sync_attempt_at = @now, next_sync_at = @next_sync_at,
-    next_full_sync_at = CASE WHEN due.is_full THEN @next_full_sync_at::timestamptz ELSE next_full_sync_at END
+SET last_sync_attempt_at = @now, next_sync_at = @lease_ends_at,
+    next_full_sync_at = CASE WHEN due.is_full THEN @lease_ends_at ELSE next_full_sync_at END
 FROM due
 WHERE locations.id = due.id
 RETURNING due.is_full::boolean;
+
+-- name: FinishSync :exec
+-- Replaces the lease only, so a sync that was requested in the meantime stays scheduled.
+UPDATE locations
+SET next_sync_at = coalesce(nullif(next_sync_at, @lease_ends_at::timestamptz), @next_sync_at::timestamptz),
+    next_full_sync_at = coalesce(nullif(next_full_sync_at, @lease_ends_at), @next_full_sync_at::timestamptz)
+WHERE id = @id;
 
 -- name: RecordSync :execrows
 -- Changes no row if a sync that began later has stored its result since previous_sync_at was read.

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/semaphore"
 
 	"tilelight/server/api"
 	"tilelight/server/internal/apperror"
@@ -35,6 +36,8 @@ type Service struct {
 	Keyring   *secret.Keyring
 	Publisher *stream.Publisher
 	Jobs      *jobs.Runner
+	// RefreshSlots bounds the concurrent token refreshes.
+	RefreshSlots *semaphore.Weighted
 }
 
 // RegisterJobs adds the service's timer and task handlers to runner.
@@ -58,7 +61,7 @@ func (s *Service) GetActiveLocation(ctx context.Context, locationID uuid.UUID) (
 func (s *Service) CallForLocation(ctx context.Context, location database.Location, call func(hub.Token) error) error {
 	err := s.Call(ctx, location.AuthorizationID, call)
 	if errors.Is(err, hub.ErrUnavailable) && ctx.Err() == nil {
-		return errors.Join(err, s.MarkUnreachable(ctx, location))
+		return errors.Join(err, s.RecordOutage(ctx, location))
 	}
 	return err
 }

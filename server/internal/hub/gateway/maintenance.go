@@ -10,6 +10,7 @@ import (
 	"github.com/hibiken/asynq"
 
 	"tilelight/server/internal/hub"
+	"tilelight/server/internal/jobs"
 )
 
 const taskUniquenessWindow = time.Minute
@@ -55,7 +56,8 @@ func (s *Service) enqueueTokenTasks(ctx context.Context) error {
 // enqueueEach queues one task per id. The tasks have no retries, because their timer finds the id again.
 func (s *Service) enqueueEach(ctx context.Context, taskType string, ids []uuid.UUID) error {
 	for _, id := range ids {
-		if err := s.Jobs.Enqueue(ctx, taskType, id, asynq.MaxRetry(0), asynq.Unique(taskUniquenessWindow)); err != nil {
+		err := s.Jobs.Enqueue(ctx, taskType, id, asynq.Queue(jobs.BulkQueue), asynq.MaxRetry(0), asynq.Unique(taskUniquenessWindow))
+		if err != nil {
 			return err
 		}
 	}

@@ -2,6 +2,7 @@ package gateway
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -60,18 +61,24 @@ func (s *Service) EnqueueDueSyncs(ctx context.Context) error {
 	return s.enqueueEach(ctx, SyncTask, locationIDs)
 }
 
-// MarkUnreachable marks the location's states as stale until a sync succeeds, and schedules that sync.
-// The delay is a tenth of the outage so far: a short outage ends promptly and a long one costs few calls.
-func (s *Service) MarkUnreachable(ctx context.Context, location database.Location) error {
-	rowCount, err := s.DB.MarkHubUnreachable(ctx, database.MarkHubUnreachableParams{ID: location.ID, Now: s.Clock.Now()})
-	if err != nil {
-		return fmt.Errorf("mark hub of location %s as unreachable: %w", location.ID, err)
-	}
+// RecordOutage marks the location's states as stale and schedules the sync that ends that. The delay is
+// a tenth of the outage so far: a short outage ends promptly and a long one costs few calls.
+func (s *Service) RecordOutage(ctx context.Context, location database.Location) error {
 	delay := minOutageRetry
-	if rowCount > 0 {
-		s.Publisher.PublishLocationChange(ctx, location.ID)
-	} else if location.UnreachableSince != nil {
+	if location.UnreachableSince != nil {
 		delay = min(max(s.Clock.Since(*location.UnreachableSince)/10, minOutageRetry), maxOutageRetry)
 	}
-	return s.ScheduleFullSync(ctx, location.ID, delay)
+	return errors.Join(s.MarkStale(ctx, location.ID), s.ScheduleFullSync(ctx, location.ID, delay))
+}
+
+// MarkStale marks the states of locationID as stale until a sync succeeds.
+func (s *Service) MarkStale(ctx context.Context, locationID uuid.UUID) error {
+	rowCount, err := s.DB.MarkHubUnreachable(ctx, database.MarkHubUnreachableParams{ID: locationID, Now: s.Clock.Now()})
+	if err != nil {
+		return fmt.Errorf("mark hub of location %s as unreachable: %w", locationID, err)
+	}
+	if rowCount > 0 {
+		s.Publisher.PublishLocationChange(ctx, locationID)
+	}
+	return nil
 }

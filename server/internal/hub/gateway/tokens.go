@@ -6,14 +6,25 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/hub"
 )
 
-const tokenPurpose = "hub token"
+const (
+	tokenPurpose       = "hub token"
+	refreshSlotTimeout = 8 * time.Second
+)
+
+// NewRefreshSlots returns slots for half of the pool of db. A refresh holds a connection while it waits
+// for the hub, so a slow hub could otherwise block every request.
+func NewRefreshSlots(db *database.DB) *semaphore.Weighted {
+	return semaphore.NewWeighted(max(1, int64(db.Pool.Config().MaxConns/2)))
+}
 
 // StoreToken encrypts token and stores it as the authorization of its install.
 func (s *Service) StoreToken(ctx context.Context, queries *database.Queries, token hub.Token) (database.HubAuthorization, error) {
@@ -70,6 +81,13 @@ func (s *Service) callWithToken(authorization database.HubAuthorization, call fu
 // refreshToken replaces the token of stale, unless another caller already has. A refresh token works
 // once, so the refresh holds the row lock and commits even if ctx is canceled.
 func (s *Service) refreshToken(ctx context.Context, stale database.HubAuthorization) (database.HubAuthorization, error) {
+	slotCtx, cancel := context.WithTimeout(ctx, refreshSlotTimeout)
+	defer cancel()
+	if err := s.RefreshSlots.Acquire(slotCtx, 1); err != nil {
+		return stale, fmt.Errorf("%w: wait for other token refreshes: %w", hub.ErrUnavailable, err)
+	}
+	defer s.RefreshSlots.Release(1)
+
 	ctx = context.WithoutCancel(ctx)
 	var current database.HubAuthorization
 	err := s.DB.RunInTx(ctx, func(queries *database.Queries) (err error) {

@@ -47,6 +47,7 @@ type Client struct {
 	httpClient *http.Client
 	oauth      oauth2.Config
 	keys       keyCache
+	keyLimiter keyLimiter
 }
 
 var _ hub.Client = (*Client)(nil)

@@ -16,7 +16,11 @@ import (
 	"tilelight/server/internal/hub"
 )
 
-const keyCacheDuration = 24 * time.Hour
+const (
+	keyCacheDuration = 24 * time.Hour
+	// keyRetryDelay extends a cached key while the key server is unavailable.
+	keyRetryDelay = 10 * time.Minute
+)
 
 // keyCache holds only keys that the key server returned, so requests cannot grow it.
 type keyCache struct {
@@ -42,15 +46,22 @@ func (k *keyCache) setEntry(keyID string, entry cachedKey) {
 	k.entries[keyID] = entry
 }
 
-func (c *Client) getPublicKey(ctx context.Context, keyID string) (*rsa.PublicKey, error) {
-	if entry := c.keys.getEntry(keyID); c.clock.Now().Before(entry.expiresAt) {
+func (c *Client) getPublicKey(ctx context.Context, clientID, keyID string) (*rsa.PublicKey, error) {
+	now, entry := c.clock.Now(), c.keys.getEntry(keyID)
+	if now.Before(entry.expiresAt) {
 		return entry.publicKey, nil
 	}
-	// Concurrent webhooks share the download, so the first one's cancellation must not end it.
+	isKnown := entry.publicKey != nil
 	_, err, _ := c.keys.downloads.Do(keyID, func() (any, error) {
+		if !isKnown && !c.keyLimiter.allowDownload(clientID, now) {
+			return nil, hub.ErrRateLimited
+		}
+		// Concurrent webhooks share the download, so the first one's cancellation must not end it.
 		return nil, c.downloadPublicKey(context.WithoutCancel(ctx), keyID)
 	})
-	if err != nil {
+	if err != nil && isKnown && !errors.Is(err, hub.ErrInvalidSignature) {
+		c.keys.setEntry(keyID, cachedKey{publicKey: entry.publicKey, expiresAt: now.Add(keyRetryDelay)})
+	} else if err != nil {
 		return nil, fmt.Errorf("download key %s: %w", keyID, err)
 	}
 	return c.keys.getEntry(keyID).publicKey, nil

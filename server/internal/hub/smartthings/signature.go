@@ -100,7 +100,7 @@ func (c *Client) verifySignature(ctx context.Context, request hub.WebhookRequest
 	if err := errors.Join(parseErr, checkDigest(request), checkDate(request, c.clock.Now())); err != nil {
 		return fmt.Errorf("%w: %w", hub.ErrInvalidSignature, err)
 	}
-	publicKey, err := c.getPublicKey(ctx, parsed.keyID)
+	publicKey, err := c.getPublicKey(ctx, request.ClientID, parsed.keyID)
 	if err != nil {
 		return err
 	}

@@ -10,8 +10,6 @@ import (
 	"tilelight/server/internal/hub"
 )
 
-const maxSubscriptionCount = 40
-
 // subscription identifies a source of events. capability is set for source type CAPABILITY only.
 type subscription struct {
 	sourceType string
@@ -68,17 +66,20 @@ func (c *Client) Subscribe(ctx context.Context, token hub.Token, locationID stri
 		if err != nil && !errors.Is(err, hub.ErrRejected) && !errors.Is(err, hub.ErrNotFound) {
 			return err
 		}
-		refusals = append(refusals, err)
+		// A consent need not include the scene scopes, and no state depends on scene events.
+		if required.sourceType != "SCENE_LIFECYCLE" {
+			refusals = append(refusals, err)
+		}
 	}
 	return errors.Join(refusals...)
 }
 
 func listRequiredSubscriptions(capabilities []string) []subscription {
 	required := []subscription{{sourceType: "DEVICE_HEALTH"}, {sourceType: "DEVICE_LIFECYCLE"}, {sourceType: "SCENE_LIFECYCLE"}}
-	for _, capability := range capabilities {
+	for _, capability := range capabilities[:min(len(capabilities), hub.MaxSubscribedCapabilities)] {
 		required = append(required, subscription{"CAPABILITY", capability})
 	}
-	return required[:min(len(required), maxSubscriptionCount)]
+	return required
 }
 
 func (c *Client) createSubscription(ctx context.Context, token hub.Token, locationID string, required subscription) error {

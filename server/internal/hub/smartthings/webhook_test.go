@@ -125,27 +125,6 @@ func TestWebhookOlderThanTheClockSkewIsRejected(t *testing.T) {
 	assert.ErrorIs(t, err, hub.ErrInvalidSignature)
 }
 
-func TestSigningKeyIsCachedForADay(t *testing.T) {
-	stub := newStubAPIWithKey(t)
-
-	for range 3 {
-		_, err := stub.client.ReceiveWebhook(t.Context(), stub.signWebhook(t, eventsBody))
-		require.NoError(t, err)
-		stub.clock.Advance(13 * time.Hour)
-	}
-
-	assert.Len(t, stub.listRequests(keyRoute), 2)
-}
-
-func TestKeyServerOutageIsNotAnInvalidSignature(t *testing.T) {
-	stub := newStubAPI(t)
-	stub.addResponse(keyRoute, http.StatusServiceUnavailable, "")
-
-	_, err := stub.client.ReceiveWebhook(t.Context(), stub.signWebhook(t, eventsBody))
-
-	assert.ErrorIs(t, err, hub.ErrUnavailable)
-}
-
 func TestConfirmationIsFollowedOnlyForThisAppAndTheAPIOrigin(t *testing.T) {
 	const confirmRoute = "GET /confirm"
 	stub, otherStub := newStubAPIWithKey(t), newStubAPI(t)
