@@ -12,7 +12,17 @@ sql:
         output_models_file_name: models.gen.go
         emit_empty_slices: true
         emit_pointers_for_null_types: true
-        initialisms: [id, url, hmac]
+        initialisms: [id, url, hmac, js, pin]
+        rename:
+          device_ids: DeviceIDs
+          hub_device_ids: HubDeviceIDs
+          hub_scene_ids: HubSceneIDs
+          ids: IDs
+          install_ids: InstallIDs
+          linked_panel_ids: LinkedPanelIDs
+          paired_panel_ids: PairedPanelIDs
+          panel_ids: PanelIDs
+          session_ids: SessionIDs
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid

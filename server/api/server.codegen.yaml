@@ -7,3 +7,4 @@ additional-imports:
     alias: .
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs, JS, PIN]

@@ -33,7 +33,7 @@ type TileGrant struct {
 	Tile        database.Tile
 	Connector   database.Connector
 	Role        api.Role
-	HasPinGrant bool
+	HasPINGrant bool
 }
 
 // RequirePanelViewer returns the principal's grant on panelID, whatever its role.
@@ -93,8 +93,8 @@ func (g TileGrant) RequireControl(now time.Time) error {
 	if err := connector.RequireActive(g.Connector, now); err != nil {
 		return err
 	}
-	if g.Tile.PinHash != nil && !g.HasPinGrant {
-		return apperror.New(api.ErrorCodePinRequired, "tile %s needs a current PIN grant", g.Tile.ID)
+	if g.Tile.PINHash != nil && !g.HasPINGrant {
+		return apperror.New(api.ErrorCodePINRequired, "tile %s needs a current PIN grant", g.Tile.ID)
 	}
 	return nil
 }

@@ -59,8 +59,8 @@ func (s *Service) RequireView(ctx context.Context, principal Principal, panelID 
 func (s *Service) ListViews(ctx context.Context, keys []ViewKey) (map[ViewKey]View, error) {
 	params := database.ListPanelViewsParams{Now: s.Clock.Now()}
 	for _, key := range keys {
-		params.SessionIds = append(params.SessionIds, key.SessionID)
-		params.PanelIds = append(params.PanelIds, key.PanelID)
+		params.SessionIDs = append(params.SessionIDs, key.SessionID)
+		params.PanelIDs = append(params.PanelIDs, key.PanelID)
 	}
 	rows, err := s.DB.ListPanelViews(ctx, params)
 	if err != nil {
@@ -69,7 +69,7 @@ func (s *Service) ListViews(ctx context.Context, keys []ViewKey) (map[ViewKey]Vi
 	views := make(map[ViewKey]View, len(rows))
 	for _, row := range rows {
 		views[ViewKey{SessionID: row.SessionID, PanelID: row.PanelID}] = View{
-			Audience:   Audience{PanelID: row.PanelID, Role: row.Role, LinkedPanelIDs: row.LinkedPanelIds},
+			Audience:   Audience{PanelID: row.PanelID, Role: row.Role, LinkedPanelIDs: row.LinkedPanelIDs},
 			LocationID: row.Connector.LocationID,
 			Version: Version{
 				PanelRevision:    row.PanelRevision,

@@ -61,12 +61,12 @@ func TestCommandOutsideTheCatalogIsDeniedToTheOwner(t *testing.T) {
 	assertDenied(t, server, panel.Location)
 }
 
-func TestCommandWithoutAPinGrantIsDeniedAndLogged(t *testing.T) {
+func TestCommandWithoutAPINGrantIsDeniedAndLogged(t *testing.T) {
 	t.Parallel()
 	server, linked := startWithLocation(t, hubtest.NewLock("Front door"))
 	tile := linked.CreatePanel("Hall").AddProtectedTile("Front door", "1234")
 
-	linked.Owner.SendCommand(tile, "lock", "unlock").RequireError(api.ErrorCodePinRequired)
+	linked.Owner.SendCommand(tile, "lock", "unlock").RequireError(api.ErrorCodePINRequired)
 
 	assertDenied(t, server, linked)
 }

@@ -69,7 +69,7 @@ func TestRemoteAdminCommandReachesTheKioskFromAnotherInstance(t *testing.T) {
 
 func TestRemoteAdminCommandIsRefusedWhileItsSwitchIsOff(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
 
 	fixture.sendCommand(fixture.owner, dimCommand).RequireError(api.ErrorCodeRemoteAdminDisabled)
 }
@@ -113,7 +113,7 @@ func TestOpenPanelCommandGrantsNoAccess(t *testing.T) {
 
 func TestScriptTokenSendsACommand(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
 	kioskStream := fixture.kiosk.OpenStream(fixture.panel.ID)
 
 	fixture.sendCommand(fixture.createScriptClient(), dimCommand).RequireSuccess()
@@ -123,7 +123,7 @@ func TestScriptTokenSendsACommand(t *testing.T) {
 
 func TestReplacedScriptTokenIsRefused(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
 	replacedScript := fixture.createScriptClient()
 
 	fixture.createScriptClient()
@@ -133,7 +133,7 @@ func TestReplacedScriptTokenIsRefused(t *testing.T) {
 
 func TestScriptTokenIsRefusedWhileItsSwitchIsOff(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
 	script := fixture.createScriptClient()
 
 	fixture.kiosk.ReportKioskStatus(api.KioskStatus{PanelID: &fixture.panel.ID, RemoteAdmin: true})
@@ -143,15 +143,15 @@ func TestScriptTokenIsRefusedWhileItsSwitchIsOff(t *testing.T) {
 
 func TestScriptTokenDoesNotReachAnotherKiosk(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
-	otherKiosk := fixture.owner.ReportKioskStatus(api.KioskStatus{PanelID: &fixture.panel.ID, JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
+	otherKiosk := fixture.owner.ReportKioskStatus(api.KioskStatus{PanelID: &fixture.panel.ID, JSInterface: true})
 
 	fixture.createScriptClient().Post(otherKiosk.Path()+"/commands", dimCommand).RequireError(api.ErrorCodeNotFound)
 }
 
 func TestScriptTokenIsNotASession(t *testing.T) {
 	t.Parallel()
-	fixture := startWithKiosk(t, api.KioskStatus{JsInterface: true})
+	fixture := startWithKiosk(t, api.KioskStatus{JSInterface: true})
 
 	fixture.createScriptClient().Get("/panels").RequireError(api.ErrorCodeUnauthenticated)
 }

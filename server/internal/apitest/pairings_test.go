@@ -13,7 +13,7 @@ import (
 )
 
 func confirmPairing(user *testserver.Client, code string, panel *testserver.Panel) *testserver.Response {
-	return user.Post("/pairings/confirm", api.PairingConfirmation{Code: code, PanelIds: []uuid.UUID{panel.ID}})
+	return user.Post("/pairings/confirm", api.PairingConfirmation{Code: code, PanelIDs: []uuid.UUID{panel.ID}})
 }
 
 func TestUnconfirmedPairingHasNoCredentials(t *testing.T) {

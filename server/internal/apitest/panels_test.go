@@ -33,7 +33,7 @@ func TestPanelCannotUseAnotherUsersResources(t *testing.T) {
 	f.owner.Post("/panels", api.PanelCreate{ID: &other.ID, LocationID: f.LocationID, Name: "A"}).RequireError(api.ErrorCodeIDConflict)
 	f.owner.Post("/panels", api.PanelCreate{LocationID: other.LocationID, Name: "A"}).RequireError(api.ErrorCodeNotFound)
 	f.owner.Patch(f.Path(), testserver.Object{"themeId": createTheme(other.owner).ID}).RequireError(api.ErrorCodeNotFound)
-	f.owner.Put("/panels/order", api.PanelOrder{PanelIds: []uuid.UUID{other.ID, f.ID}}).RequireError(api.ErrorCodeNotFound)
+	f.owner.Put("/panels/order", api.PanelOrder{PanelIDs: []uuid.UUID{other.ID, f.ID}}).RequireError(api.ErrorCodeNotFound)
 }
 
 func TestPanelLimitHoldsUnderConcurrentRequests(t *testing.T) {
@@ -93,7 +93,7 @@ func TestReorderingSomePanelsKeepsTheOthersInOrder(t *testing.T) {
 	f.Location.CreatePanel("Second")
 	third := f.Location.CreatePanel("Third")
 
-	f.owner.Put("/panels/order", api.PanelOrder{PanelIds: []uuid.UUID{third.ID, f.ID}}).RequireSuccess()
+	f.owner.Put("/panels/order", api.PanelOrder{PanelIDs: []uuid.UUID{third.ID, f.ID}}).RequireSuccess()
 
 	panels := listPanelSummaries(f.owner)
 	assert.Equal(t, []string{"Third", "Second", "Hallway"}, []string{panels[0].Name, panels[1].Name, panels[2].Name})

@@ -13,7 +13,7 @@ import (
 // requireLockPIN checks that tile is protected by the PIN of addProtectedLock.
 func (f *panelFixture) requireLockPIN(tile api.Tile) {
 	f.t.Helper()
-	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePinRequired)
+	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePINRequired)
 	f.owner.SubmitPIN(tile, correctPIN).RequireSuccess()
 }
 
@@ -34,10 +34,10 @@ func TestEditsThatDropAPINNeedIt(t *testing.T) {
 		f.patchTile(tile, testserver.Object{"pin": wrongPIN}),
 		f.patchTile(tile, testserver.Object{"attribute": "battery"}),
 		f.patchTile(tile, testserver.Object{"deviceId": f.Location.GetDevice("Lamp").ID}),
-		f.PostTile(api.TileCreate{SourceTileID: &tile.ID, Pin: new(wrongPIN)}),
+		f.PostTile(api.TileCreate{SourceTileID: &tile.ID, PIN: new(wrongPIN)}),
 		f.removeTile(tile),
 	} {
-		response.RequireError(api.ErrorCodePinRequired)
+		response.RequireError(api.ErrorCodePINRequired)
 	}
 }
 
@@ -60,7 +60,7 @@ func TestRecentSignInReplacesAPINAndEndsItsGrants(t *testing.T) {
 
 	f.server.SignIn(ownerEmail).Patch(testserver.GetTilePath(tile), testserver.Object{"pin": "86420975"}).RequireSuccess()
 
-	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePinRequired)
+	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePINRequired)
 	f.owner.SubmitPIN(tile, "86420975").RequireSuccess()
 }
 
@@ -93,8 +93,8 @@ func TestEveryNewTileForAProtectedLockInheritsItsPINAndLockout(t *testing.T) {
 		"retargeted device":            testserver.Decode[api.Tile](f.patchTile(f.AddDeviceTile("Lamp", ""), testserver.Object{"deviceId": tile.DeviceID})),
 		"retargeted attribute":         testserver.Decode[api.Tile](f.patchTile(f.AddDeviceTile("Front door", "battery"), testserver.Object{"attribute": "lock"})),
 	} {
-		assert.Equal(t, lockout.RetryAt, newTile.PinLockedUntil, origin)
-		unlockThroughTile(f.owner, newTile).RequireError(api.ErrorCodePinRequired)
+		assert.Equal(t, lockout.RetryAt, newTile.PINLockedUntil, origin)
+		unlockThroughTile(f.owner, newTile).RequireError(api.ErrorCodePINRequired)
 	}
 	assert.Len(t, queryStrings(t, f.server, "SELECT DISTINCT pin_hash FROM tiles WHERE pin_hash IS NOT NULL"), 1)
 }
@@ -104,7 +104,7 @@ func TestReadingTileOfAProtectedLockHasNoPIN(t *testing.T) {
 	f := newPanelFixture(t)
 	f.addProtectedLock()
 
-	assert.Nil(t, f.AddDeviceTile("Front door", "battery").PinLength)
+	assert.Nil(t, f.AddDeviceTile("Front door", "battery").PINLength)
 }
 
 func TestChoosingThePINOfANewTileForAProtectedLockNeedsARecentSignIn(t *testing.T) {
@@ -113,7 +113,7 @@ func TestChoosingThePINOfANewTileForAProtectedLockNeedsARecentSignIn(t *testing.
 	lockID := f.addProtectedLock().DeviceID
 
 	for _, response := range []*testserver.Response{
-		f.PostTile(api.TileCreate{Kind: new(api.TileKindDevice), DeviceID: lockID, Pin: new(wrongPIN)}),
+		f.PostTile(api.TileCreate{Kind: new(api.TileKindDevice), DeviceID: lockID, PIN: new(wrongPIN)}),
 		f.patchTile(f.AddDeviceTile("Lamp", ""), testserver.Object{"deviceId": lockID, "pin": nil}),
 	} {
 		response.RequireError(api.ErrorCodeRecentSignInRequired)
@@ -136,7 +136,7 @@ func TestPINOfAReadingTileIsNeverInherited(t *testing.T) {
 	f := newPanelFixture(t)
 	f.patchTile(f.AddDeviceTile("Front door", "battery"), testserver.Object{"pin": wrongPIN}).RequireSuccess()
 
-	assert.Nil(t, f.AddDeviceTile("Front door", "").PinLength)
+	assert.Nil(t, f.AddDeviceTile("Front door", "").PINLength)
 }
 
 func TestRestoredTileKeepsItsPINAndLockout(t *testing.T) {
@@ -148,7 +148,7 @@ func TestRestoredTileKeepsItsPINAndLockout(t *testing.T) {
 
 	f.restoreTile(tile).RequireSuccess()
 
-	f.owner.SubmitPIN(tile, correctPIN).RequireError(api.ErrorCodePinLocked)
+	f.owner.SubmitPIN(tile, correctPIN).RequireError(api.ErrorCodePINLocked)
 	f.server.Clock.Advance(time.Minute)
 	f.requireLockPIN(tile)
 }

@@ -28,9 +28,9 @@ func (f *panelFixture) addProtectedLock() api.Tile {
 func (f *panelFixture) triggerLockout(tile api.Tile) api.Error {
 	f.t.Helper()
 	for expectedCount := 4; expectedCount > 0; expectedCount-- {
-		require.Equal(f.t, expectedCount, *f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPin).RemainingAttemptCount)
+		require.Equal(f.t, expectedCount, *f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPIN).RemainingAttemptCount)
 	}
-	return f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodePinLocked)
+	return f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodePINLocked)
 }
 
 func unlockThroughTile(user *testserver.Client, tile api.Tile) *testserver.Response {
@@ -41,14 +41,14 @@ func TestCorrectPINAllowsCommandsFor30Seconds(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	tile := f.AddProtectedTile("Front door", correctPIN)
-	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePinRequired)
+	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePINRequired)
 
 	f.owner.SubmitPIN(tile, correctPIN).RequireSuccess()
 
 	f.server.Clock.Advance(29 * time.Second)
 	unlockThroughTile(f.owner, tile).RequireSuccess()
 	f.server.Clock.Advance(time.Second)
-	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePinRequired)
+	unlockThroughTile(f.owner, tile).RequireError(api.ErrorCodePINRequired)
 }
 
 func TestPINGrantBelongsToOneSessionAndTile(t *testing.T) {
@@ -58,8 +58,8 @@ func TestPINGrantBelongsToOneSessionAndTile(t *testing.T) {
 
 	f.owner.SubmitPIN(tile, correctPIN).RequireSuccess()
 
-	unlockThroughTile(f.server.SignIn(ownerEmail), tile).RequireError(api.ErrorCodePinRequired)
-	unlockThroughTile(f.owner, f.AddTile(api.TileCreate{SourceTileID: &tile.ID})).RequireError(api.ErrorCodePinRequired)
+	unlockThroughTile(f.server.SignIn(ownerEmail), tile).RequireError(api.ErrorCodePINRequired)
+	unlockThroughTile(f.owner, f.AddTile(api.TileCreate{SourceTileID: &tile.ID})).RequireError(api.ErrorCodePINRequired)
 }
 
 func TestFiveFailedAttemptsLockTheTileFor60Seconds(t *testing.T) {
@@ -72,7 +72,7 @@ func TestFiveFailedAttemptsLockTheTileFor60Seconds(t *testing.T) {
 
 	assert.Equal(t, f.server.Clock.Now().Add(time.Minute), *lockout.RetryAt)
 	f.server.Clock.Advance(59 * time.Second)
-	member.SubmitPIN(tile, correctPIN).RequireError(api.ErrorCodePinLocked)
+	member.SubmitPIN(tile, correctPIN).RequireError(api.ErrorCodePINLocked)
 	f.server.Clock.Advance(time.Second)
 	member.SubmitPIN(tile, correctPIN).RequireSuccess()
 }
@@ -85,7 +85,7 @@ func TestLockoutReachesOpenPanels(t *testing.T) {
 
 	lockout := f.triggerLockout(tile)
 
-	assert.Equal(t, lockout.RetryAt, events.ReadSnapshot().Tiles[0].PinLockedUntil)
+	assert.Equal(t, lockout.RetryAt, events.ReadSnapshot().Tiles[0].PINLockedUntil)
 }
 
 func TestCorrectFifthAttemptResetsTheFailedAttemptCount(t *testing.T) {
@@ -96,7 +96,7 @@ func TestCorrectFifthAttemptResetsTheFailedAttemptCount(t *testing.T) {
 
 	f.owner.SubmitPIN(tile, correctPIN).RequireSuccess()
 
-	assert.Equal(t, 4, *f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPin).RemainingAttemptCount)
+	assert.Equal(t, 4, *f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPIN).RemainingAttemptCount)
 }
 
 func TestParallelGuessesCannotExceedFiveAttempts(t *testing.T) {
@@ -114,11 +114,11 @@ func TestUserIsLimitedTo25FailedAttemptsADay(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	tile := f.addProtectedLock()
-	f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPin)
+	f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPIN)
 	f.executeSQL("UPDATE rate_limits SET hit_count = 24 WHERE key LIKE '%PIN%'")
 
 	f.owner.SubmitPIN(tile, correctPIN).RequireSuccess()
-	f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPin)
+	f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPIN)
 
 	duplicate := f.AddTile(api.TileCreate{SourceTileID: &tile.ID})
 	assert.Equal(t, 25, *f.owner.SubmitPIN(duplicate, correctPIN).RequireError(api.ErrorCodeRateLimited).Limit)
@@ -143,5 +143,5 @@ func TestPINHashIsKeyedAndNeverSent(t *testing.T) {
 
 	require.ErrorIs(t, bcrypt.CompareHashAndPassword([]byte(hash), []byte(correctPIN)), bcrypt.ErrMismatchedHashAndPassword)
 	assert.NotContains(t, string(f.owner.Get(f.Path()+"/snapshot").Body), hash)
-	assert.Equal(t, new(4), tile.PinLength)
+	assert.Equal(t, new(4), tile.PINLength)
 }

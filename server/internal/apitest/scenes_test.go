@@ -15,7 +15,7 @@ func startWithSceneTile(t *testing.T, pin *string) (*testserver.Server, *testser
 	t.Helper()
 	server, linked := startWithLocation(t)
 	panel := linked.CreatePanel("Hall")
-	return server, panel, panel.AddTile(api.TileCreate{Kind: new(api.TileKindScene), SceneID: new(linked.AddScene("Good night").ID), Pin: pin})
+	return server, panel, panel.AddTile(api.TileCreate{Kind: new(api.TileKindScene), SceneID: new(linked.AddScene("Good night").ID), PIN: pin})
 }
 
 func executeScene(user *testserver.Client, tile api.Tile) *testserver.Response {
@@ -43,12 +43,12 @@ func TestViewerCannotRunAScene(t *testing.T) {
 	assertDenied(t, server, panel.Location)
 }
 
-func TestProtectedSceneTileNeedsItsPin(t *testing.T) {
+func TestProtectedSceneTileNeedsItsPIN(t *testing.T) {
 	t.Parallel()
 	_, panel, tile := startWithSceneTile(t, new("1234"))
 	owner := panel.Location.Owner
 
-	executeScene(owner, tile).RequireError(api.ErrorCodePinRequired)
+	executeScene(owner, tile).RequireError(api.ErrorCodePINRequired)
 	owner.SubmitPIN(tile, "1234").RequireSuccess()
 	executeScene(owner, tile).RequireSuccess()
 }

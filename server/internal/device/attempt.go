@@ -27,7 +27,7 @@ const sendTimeout = 12 * time.Second
 var commandLimit = ratelimit.Rule{Name: "commands per user", Limit: 120, Window: time.Minute}
 
 // denialCodes are the errors that are logged as denied rather than failed.
-var denialCodes = []api.ErrorCode{api.ErrorCodeDenied, api.ErrorCodeNotFound, api.ErrorCodePinRequired, api.ErrorCodeLicenseNeeded}
+var denialCodes = []api.ErrorCode{api.ErrorCodeDenied, api.ErrorCodeNotFound, api.ErrorCodePINRequired, api.ErrorCodeLicenseNeeded}
 
 // attempt is one request to send a device command or run a scene through a tile.
 type attempt struct {

@@ -45,7 +45,7 @@ func StoreInventory(ctx context.Context, queries *database.Queries, inventory In
 		}
 	}
 	err := queries.MarkOtherDevicesRemoved(ctx, database.MarkOtherDevicesRemovedParams{
-		LocationID: location.ID, HubDeviceIds: hubDeviceIDs, Now: inventory.ReadAt,
+		LocationID: location.ID, HubDeviceIDs: hubDeviceIDs, Now: inventory.ReadAt,
 	})
 	return capability.ListSubscriptions(descriptions), err
 }

@@ -74,5 +74,5 @@ func StoreScenes(ctx context.Context, queries *database.Queries, locationID uuid
 	for index, scene := range scenes {
 		hubSceneIDs[index], names[index] = scene.ID, scene.Name
 	}
-	return queries.ReplaceScenes(ctx, database.ReplaceScenesParams{LocationID: locationID, HubSceneIds: hubSceneIDs, Names: names})
+	return queries.ReplaceScenes(ctx, database.ReplaceScenesParams{LocationID: locationID, HubSceneIDs: hubSceneIDs, Names: names})
 }

@@ -40,11 +40,11 @@ func (h *handlers) RestoreTile(c *gin.Context, id api.ID) {
 	respond(c, http.StatusOK, tile, err)
 }
 
-func (h *handlers) CreatePinGrant(c *gin.Context, id api.ID) {
-	var request api.PinAttempt
+func (h *handlers) CreatePINGrant(c *gin.Context, id api.ID) {
+	var request api.PINAttempt
 	if !bindJSON(c, &request) {
 		return
 	}
-	grant, err := h.Panels.CreatePINGrant(c.Request.Context(), getPrincipal(c), id, request.Pin)
+	grant, err := h.Panels.CreatePINGrant(c.Request.Context(), getPrincipal(c), id, request.PIN)
 	respond(c, http.StatusCreated, grant, err)
 }

@@ -40,7 +40,7 @@ func (s *Service) SendScriptCommand(ctx context.Context, token string, kioskID u
 	if kiosk.ID != kioskID {
 		return apperror.NotFound("kiosk")
 	}
-	if !kiosk.JsInterface {
+	if !kiosk.JSInterface {
 		return newScriptingDisabledError()
 	}
 	return s.deliverCommand(ctx, kiosk, command)

@@ -62,7 +62,7 @@ func (s *Service) ListKiosks(ctx context.Context, principal access.Principal) (a
 	}
 	items := []api.Kiosk{}
 	for _, row := range rows {
-		if row.PairedRole != nil || row.Kiosk.RemoteAdmin || row.Kiosk.JsInterface {
+		if row.PairedRole != nil || row.Kiosk.RemoteAdmin || row.Kiosk.JSInterface {
 			items = append(items, s.toAPIKiosk(row, principal))
 		}
 	}
@@ -99,7 +99,7 @@ func (s *Service) upsertKiosk(ctx context.Context, queries *database.Queries, se
 		BatteryPercent: status.BatteryPercent,
 		IsCharging:     status.IsCharging,
 		RemoteAdmin:    status.RemoteAdmin,
-		JsInterface:    status.JsInterface,
+		JSInterface:    status.JSInterface,
 		AdminGranted:   status.AdminGranted,
 		ScreenState:    string(status.ScreenState),
 		LastSeenAt:     s.Clock.Now(),
@@ -138,13 +138,13 @@ func (s *Service) toAPIKiosk(row database.ListKiosksRow, principal access.Princi
 		PanelID:        kiosk.PanelID,
 		PanelName:      row.PanelName,
 		IsPaired:       row.PairedRole != nil,
-		PairedPanelIds: row.PairedPanelIds,
+		PairedPanelIDs: row.PairedPanelIDs,
 		IsCurrent:      kiosk.SessionID == principal.SessionID,
 		IsOnline:       s.isOnline(kiosk),
 		BatteryPercent: kiosk.BatteryPercent,
 		IsCharging:     kiosk.IsCharging,
 		RemoteAdmin:    kiosk.RemoteAdmin,
-		JsInterface:    kiosk.JsInterface,
+		JSInterface:    kiosk.JSInterface,
 		AdminGranted:   kiosk.AdminGranted,
 		ScreenState:    api.ScreenState(kiosk.ScreenState),
 		LastSeenAt:     kiosk.LastSeenAt,

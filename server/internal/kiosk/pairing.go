@@ -73,7 +73,7 @@ func (s *Service) ConfirmPairing(ctx context.Context, principal access.Principal
 	if err := s.Limiter.CountHit(ctx, confirmationRule, principal.UserID.String()); err != nil {
 		return api.Kiosk{}, err
 	}
-	for _, panelID := range request.PanelIds {
+	for _, panelID := range request.PanelIDs {
 		if _, err := s.Access.RequirePanelViewer(ctx, principal, panelID); err != nil {
 			return api.Kiosk{}, err
 		}
@@ -109,12 +109,12 @@ func (s *Service) createPairedKiosk(ctx context.Context, queries *database.Queri
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if err := queries.AddSessionPanels(ctx, database.AddSessionPanelsParams{SessionID: sessionID, PanelIds: request.PanelIds}); err != nil {
+	if err := queries.AddSessionPanels(ctx, database.AddSessionPanelsParams{SessionID: sessionID, PanelIDs: request.PanelIDs}); err != nil {
 		return uuid.Nil, err
 	}
 	// The new expiry gives a kiosk whose code was about to expire the time to claim its session.
 	err = queries.ConfirmPairing(ctx, database.ConfirmPairingParams{
-		SecretHMAC: pairing.SecretHMAC, SessionID: sessionID, StartPanelID: request.PanelIds[0], ExpiresAt: now.Add(pairingLifetime),
+		SecretHMAC: pairing.SecretHMAC, SessionID: sessionID, StartPanelID: request.PanelIDs[0], ExpiresAt: now.Add(pairingLifetime),
 	})
 	if err != nil {
 		return uuid.Nil, err

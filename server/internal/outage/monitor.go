@@ -100,7 +100,7 @@ func (m *Monitor) recordHeartbeat(ctx context.Context, missedInstallIDs []string
 		if lastHeartbeatAt.Before(m.availableSince) {
 			staleCount, err = queries.InvalidateLocations(ctx, database.InvalidateLocationsParams{Now: now})
 		} else if len(missedInstallIDs) > 0 {
-			staleCount, err = queries.InvalidateLocations(ctx, database.InvalidateLocationsParams{InstallIds: missedInstallIDs, Now: now})
+			staleCount, err = queries.InvalidateLocations(ctx, database.InvalidateLocationsParams{InstallIDs: missedInstallIDs, Now: now})
 		}
 		if err != nil {
 			return err

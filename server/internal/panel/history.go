@@ -41,7 +41,7 @@ func (s *Service) GetHistory(ctx context.Context, principal access.Principal, pa
 		params.StartsAt = *grant.AcceptedAt
 	}
 	for _, item := range series {
-		params.DeviceIds = append(params.DeviceIds, item.DeviceID)
+		params.DeviceIDs = append(params.DeviceIDs, item.DeviceID)
 		params.Components = append(params.Components, item.Component)
 		params.Capabilities = append(params.Capabilities, item.Capability)
 		params.Attributes = append(params.Attributes, item.Attribute)

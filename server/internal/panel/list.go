@@ -52,7 +52,7 @@ func (s *Service) ListPanels(ctx context.Context, principal access.Principal) (a
 }
 
 func (s *Service) listThumbnails(ctx context.Context, panelIDs []uuid.UUID) (map[uuid.UUID][]api.ThumbnailTile, error) {
-	rows, err := s.DB.ListThumbnailTiles(ctx, database.ListThumbnailTilesParams{PanelIds: panelIDs, RowCount: thumbnailRowCount})
+	rows, err := s.DB.ListThumbnailTiles(ctx, database.ListThumbnailTilesParams{PanelIDs: panelIDs, RowCount: thumbnailRowCount})
 	if err != nil {
 		return nil, fmt.Errorf("list thumbnail tiles: %w", err)
 	}

@@ -39,7 +39,7 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 
 func (s *Service) deleteExpired(ctx context.Context) error {
 	now := s.Clock.Now()
-	return errors.Join(s.DB.DeleteExpiredPinGrants(ctx, now), s.DB.DeleteRemovedTiles(ctx, now.Add(-restoreWindow)))
+	return errors.Join(s.DB.DeleteExpiredPINGrants(ctx, now), s.DB.DeleteRemovedTiles(ctx, now.Add(-restoreWindow)))
 }
 
 func toAPIPanel(row database.Panel) api.Panel {

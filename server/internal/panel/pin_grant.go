@@ -23,22 +23,22 @@ const (
 )
 
 // CreatePINGrant checks pin, and allows the session's commands through tileID for pinGrantLifetime.
-func (s *Service) CreatePINGrant(ctx context.Context, principal access.Principal, tileID uuid.UUID, pin string) (api.PinGrant, error) {
+func (s *Service) CreatePINGrant(ctx context.Context, principal access.Principal, tileID uuid.UUID, pin string) (api.PINGrant, error) {
 	grant, err := s.Access.RequireTileViewer(ctx, principal, tileID)
 	if err != nil {
-		return api.PinGrant{}, err
+		return api.PINGrant{}, err
 	}
 	if grant.Role == api.RoleViewer {
-		return api.PinGrant{}, apperror.New(api.ErrorCodeDenied, "the viewer role cannot enter a PIN")
+		return api.PINGrant{}, apperror.New(api.ErrorCodeDenied, "the viewer role cannot enter a PIN")
 	}
 	// A disconnect must not leave a correct PIN counted as a failure.
 	ctx = context.WithoutCancel(ctx)
 	tile, err := s.countAttempt(ctx, principal, tileID)
 	if err != nil {
-		return api.PinGrant{}, fmt.Errorf("count PIN attempt on tile %s: %w", tileID, err)
+		return api.PINGrant{}, fmt.Errorf("count PIN attempt on tile %s: %w", tileID, err)
 	}
-	if bcrypt.CompareHashAndPassword([]byte(*tile.PinHash), s.computePINDigest(pin)) != nil {
-		return api.PinGrant{}, s.rejectAttempt(ctx, tile)
+	if bcrypt.CompareHashAndPassword([]byte(*tile.PINHash), s.computePINDigest(pin)) != nil {
+		return api.PINGrant{}, s.rejectAttempt(ctx, tile)
 	}
 	return s.acceptAttempt(ctx, principal, tile)
 }
@@ -67,12 +67,12 @@ func (s *Service) countAttempt(ctx context.Context, principal access.Principal, 
 			return apperror.LimitExceeded(api.ErrorCodeRateLimited, maxDailyFailedAttempts, "failed PIN attempts per user in 24h").
 				WithRetryAt(counter.WindowEndsAt)
 		}
-		tile.FailedAttemptCount, tile.PinLockedUntil = tile.FailedAttemptCount+1, nil
+		tile.FailedAttemptCount, tile.PINLockedUntil = tile.FailedAttemptCount+1, nil
 		if tile.FailedAttemptCount >= maxFailedAttempts {
-			tile.FailedAttemptCount, tile.PinLockedUntil = 0, new(now.Add(pinLockoutDuration))
+			tile.FailedAttemptCount, tile.PINLockedUntil = 0, new(now.Add(pinLockoutDuration))
 		}
-		return queries.UpdatePinAttempts(ctx, database.UpdatePinAttemptsParams{
-			ID: tileID, FailedAttemptCount: tile.FailedAttemptCount, PinLockedUntil: tile.PinLockedUntil,
+		return queries.UpdatePINAttempts(ctx, database.UpdatePINAttemptsParams{
+			ID: tileID, FailedAttemptCount: tile.FailedAttemptCount, PINLockedUntil: tile.PINLockedUntil,
 		})
 	})
 	return tile, err
@@ -80,8 +80,8 @@ func (s *Service) countAttempt(ctx context.Context, principal access.Principal, 
 
 // rejectAttempt returns the error for a wrong PIN. If it started a lockout, open panels are told.
 func (s *Service) rejectAttempt(ctx context.Context, tile database.Tile) error {
-	if tile.PinLockedUntil == nil {
-		return apperror.New(api.ErrorCodeWrongPin, "pin does not match").
+	if tile.PINLockedUntil == nil {
+		return apperror.New(api.ErrorCodeWrongPIN, "pin does not match").
 			WithField("pin").WithRemainingAttempts(maxFailedAttempts - tile.FailedAttemptCount)
 	}
 	_, err := s.DB.IncrementPanelRevision(ctx, database.IncrementPanelRevisionParams{ID: tile.PanelID, Now: s.Clock.Now()})
@@ -93,7 +93,7 @@ func (s *Service) rejectAttempt(ctx context.Context, tile database.Tile) error {
 }
 
 // acceptAttempt reverses countAttempt and stores the grant, provided that the tile still has the PIN of verified.
-func (s *Service) acceptAttempt(ctx context.Context, principal access.Principal, verified database.Tile) (api.PinGrant, error) {
+func (s *Service) acceptAttempt(ctx context.Context, principal access.Principal, verified database.Tile) (api.PINGrant, error) {
 	expiresAt := s.Clock.Now().Add(pinGrantLifetime)
 	err := s.DB.RunInTx(ctx, func(queries *database.Queries) error {
 		tile, err := queries.LockTile(ctx, verified.ID)
@@ -101,20 +101,20 @@ func (s *Service) acceptAttempt(ctx context.Context, principal access.Principal,
 			return mapNoRows(err, "tile")
 		}
 		if !hasSamePIN(tile, verified) {
-			return apperror.New(api.ErrorCodeWrongPin, "the PIN of tile %s changed during the attempt", tile.ID).WithField("pin")
+			return apperror.New(api.ErrorCodeWrongPIN, "the PIN of tile %s changed during the attempt", tile.ID).WithField("pin")
 		}
-		if err := queries.UpdatePinAttempts(ctx, database.UpdatePinAttemptsParams{ID: tile.ID}); err != nil {
+		if err := queries.UpdatePINAttempts(ctx, database.UpdatePINAttemptsParams{ID: tile.ID}); err != nil {
 			return err
 		}
-		if err := queries.RefundPinAttempt(ctx, getDailyCounterKey(principal)); err != nil {
+		if err := queries.RefundPINAttempt(ctx, getDailyCounterKey(principal)); err != nil {
 			return err
 		}
-		return queries.UpsertPinGrant(ctx, database.UpsertPinGrantParams{TileID: tile.ID, SessionID: principal.SessionID, ExpiresAt: expiresAt})
+		return queries.UpsertPINGrant(ctx, database.UpsertPINGrantParams{TileID: tile.ID, SessionID: principal.SessionID, ExpiresAt: expiresAt})
 	})
 	if err != nil {
-		return api.PinGrant{}, fmt.Errorf("store PIN grant for tile %s: %w", verified.ID, err)
+		return api.PINGrant{}, fmt.Errorf("store PIN grant for tile %s: %w", verified.ID, err)
 	}
-	return api.PinGrant{ExpiresAt: expiresAt}, nil
+	return api.PINGrant{ExpiresAt: expiresAt}, nil
 }
 
 func (s *Service) hashPIN(pin string) (string, error) {
@@ -133,10 +133,10 @@ func getDailyCounterKey(principal access.Principal) string {
 }
 
 func isLockedOut(tile database.Tile, now time.Time) bool {
-	return tile.PinLockedUntil != nil && now.Before(*tile.PinLockedUntil)
+	return tile.PINLockedUntil != nil && now.Before(*tile.PINLockedUntil)
 }
 
 func newLockoutError(tile database.Tile) error {
-	return apperror.New(api.ErrorCodePinLocked, "tile %s is locked after %d failed attempts", tile.ID, maxFailedAttempts).
-		WithRetryAt(*tile.PinLockedUntil).WithRemainingAttempts(0)
+	return apperror.New(api.ErrorCodePINLocked, "tile %s is locked after %d failed attempts", tile.ID, maxFailedAttempts).
+		WithRetryAt(*tile.PINLockedUntil).WithRemainingAttempts(0)
 }

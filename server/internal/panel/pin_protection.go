@@ -67,7 +67,7 @@ func (p protection) fillMissingPIN(tile *database.Tile) {
 func (e *edit) applyPINRules(ctx context.Context, tile *database.Tile, previous database.Tile, change tileChange) error {
 	// The source of a copy can be unprotected because it predates its target's PIN.
 	hasNewTarget := getTarget(*tile) != getTarget(previous) || (change.isCreation && !isProtected(previous))
-	if !hasNewTarget && !change.Pin.IsSpecified() {
+	if !hasNewTarget && !change.PIN.IsSpecified() {
 		return nil
 	}
 	if err := e.requirePINAuthority(ctx, previous); err != nil {
@@ -78,8 +78,8 @@ func (e *edit) applyPINRules(ctx context.Context, tile *database.Tile, previous 
 			return err
 		}
 	}
-	if change.Pin.IsSpecified() {
-		copyPIN(tile, database.Tile{PinHash: change.pinHash, PinLength: change.pinLength})
+	if change.PIN.IsSpecified() {
+		copyPIN(tile, database.Tile{PINHash: change.pinHash, PINLength: change.pinLength})
 	}
 	return nil
 }
@@ -96,7 +96,7 @@ func (e *edit) inheritTargetPIN(ctx context.Context, tile *database.Tile, change
 		return nil
 	}
 	copyPIN(tile, source)
-	if change.Pin.IsSpecified() {
+	if change.PIN.IsSpecified() {
 		return e.principal.RequireRecentSignIn(e.now)
 	}
 	return nil
@@ -108,26 +108,26 @@ func (e *edit) requirePINAuthority(ctx context.Context, tile database.Tile) erro
 	if !isProtected(tile) || e.principal.HasRecentSignIn(e.now) {
 		return nil
 	}
-	hasGrant, err := e.queries.HasPinGrant(ctx, database.HasPinGrantParams{TileID: tile.ID, SessionID: e.principal.SessionID, Now: e.now})
+	hasGrant, err := e.queries.HasPINGrant(ctx, database.HasPINGrantParams{TileID: tile.ID, SessionID: e.principal.SessionID, Now: e.now})
 	if err != nil {
 		return fmt.Errorf("check PIN grant of tile %s: %w", tile.ID, err)
 	}
 	if !hasGrant {
-		return apperror.New(api.ErrorCodePinRequired, "this change to tile %s needs its PIN grant or a recent sign-in", tile.ID)
+		return apperror.New(api.ErrorCodePINRequired, "this change to tile %s needs its PIN grant or a recent sign-in", tile.ID)
 	}
 	return nil
 }
 
 // copyPIN includes the failed attempts and the lockout, so that a copy allows no extra guesses.
 func copyPIN(tile *database.Tile, source database.Tile) {
-	tile.PinHash, tile.PinLength = source.PinHash, source.PinLength
-	tile.FailedAttemptCount, tile.PinLockedUntil = source.FailedAttemptCount, source.PinLockedUntil
+	tile.PINHash, tile.PINLength = source.PINHash, source.PINLength
+	tile.FailedAttemptCount, tile.PINLockedUntil = source.FailedAttemptCount, source.PINLockedUntil
 }
 
 func isProtected(tile database.Tile) bool {
-	return tile.PinHash != nil
+	return tile.PINHash != nil
 }
 
 func hasSamePIN(a, b database.Tile) bool {
-	return getOrDefault(a.PinHash, "") == getOrDefault(b.PinHash, "")
+	return getOrDefault(a.PINHash, "") == getOrDefault(b.PINHash, "")
 }

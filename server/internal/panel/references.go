@@ -85,7 +85,7 @@ func (r references) toAPITile(row database.Tile, now time.Time) api.Tile {
 		IconID:        row.IconID,
 		Label:         row.Label,
 		ColorOverride: row.ColorOverride,
-		PinLength:     row.PinLength,
+		PINLength:     row.PINLength,
 	}
 	if row.Kind == api.TileKindDevice {
 		option := r.findOption(row)
@@ -98,7 +98,7 @@ func (r references) toAPITile(row database.Tile, now time.Time) api.Tile {
 		}
 	}
 	if isLockedOut(row, now) {
-		tile.PinLockedUntil = row.PinLockedUntil
+		tile.PINLockedUntil = row.PINLockedUntil
 	}
 	return tile
 }

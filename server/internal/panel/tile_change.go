@@ -20,7 +20,7 @@ type tileChange struct {
 
 // prepareChange runs before the transaction, so that no lock is held while the PIN is hashed.
 func (s *Service) prepareChange(update api.TileUpdate) (tileChange, error) {
-	pin := applyNullable(update.Pin, nil)
+	pin := applyNullable(update.PIN, nil)
 	if pin == nil {
 		return tileChange{TileUpdate: update}, nil
 	}

@@ -99,6 +99,6 @@ func toTileUpdate(request api.TileCreate) api.TileUpdate {
 		IconID:        request.IconID,
 		Label:         toNullable(request.Label),
 		ColorOverride: toNullable(request.ColorOverride),
-		Pin:           toNullable(request.Pin),
+		PIN:           toNullable(request.PIN),
 	}
 }

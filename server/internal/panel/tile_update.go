@@ -78,7 +78,7 @@ func (s *Service) editStoredTile(
 		}
 		// A grant proves knowledge of the previous PIN only.
 		if !hasSamePIN(tile, previous) {
-			if err := e.queries.DeletePinGrants(ctx, tileID); err != nil {
+			if err := e.queries.DeletePINGrants(ctx, tileID); err != nil {
 				return tile, err
 			}
 		}

@@ -70,14 +70,14 @@ func (s *Service) ReorderPanels(ctx context.Context, principal access.Principal,
 		}
 		var sortOrders []int
 		for _, row := range ownedPanels {
-			if slices.Contains(order.PanelIds, row.ID) {
+			if slices.Contains(order.PanelIDs, row.ID) {
 				sortOrders = append(sortOrders, row.SortOrder)
 			}
 		}
-		if len(sortOrders) != len(order.PanelIds) {
+		if len(sortOrders) != len(order.PanelIDs) {
 			return apperror.NotFound("panel").WithField("panelIds")
 		}
-		return queries.UpdatePanelOrder(ctx, database.UpdatePanelOrderParams{Ids: order.PanelIds, SortOrders: sortOrders})
+		return queries.UpdatePanelOrder(ctx, database.UpdatePanelOrderParams{IDs: order.PanelIDs, SortOrders: sortOrders})
 	})
 }
 

@@ -33,7 +33,7 @@ func (p *Panel) PairKiosk(user *Client, role api.ShareRole) *Kiosk {
 	server := p.Location.server
 	server.t.Helper()
 	pairing := server.BeginPairing()
-	confirmation := api.PairingConfirmation{Code: pairing.Code, PanelIds: []uuid.UUID{p.ID}, Role: &role}
+	confirmation := api.PairingConfirmation{Code: pairing.Code, PanelIDs: []uuid.UUID{p.ID}, Role: &role}
 	kiosk := Decode[api.Kiosk](user.Post("/pairings/confirm", confirmation))
 	credentials := Decode[api.PairingResult](server.ClaimPairing(pairing)).Credentials
 	return &Kiosk{Client: server.NewClient(credentials.Token), ID: kiosk.ID}

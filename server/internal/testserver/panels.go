@@ -45,7 +45,7 @@ func (p *Panel) AddDeviceTile(label, attribute string) api.Tile {
 // AddProtectedTile creates the default tile of the device with label, protected by pin.
 func (p *Panel) AddProtectedTile(label, pin string) api.Tile {
 	p.Location.server.t.Helper()
-	return p.AddTile(api.TileCreate{Kind: new(api.TileKindDevice), DeviceID: new(p.Location.GetDevice(label).ID), Pin: &pin})
+	return p.AddTile(api.TileCreate{Kind: new(api.TileKindDevice), DeviceID: new(p.Location.GetDevice(label).ID), PIN: &pin})
 }
 
 // GetSnapshot returns the panel as user sees it now.
@@ -67,5 +67,5 @@ func GetTilePath(tile api.Tile) string {
 
 // SubmitPIN requests a PIN grant for tile.
 func (c *Client) SubmitPIN(tile api.Tile, pin string) *Response {
-	return c.Post(GetTilePath(tile)+"/pin-grants", api.PinAttempt{Pin: pin})
+	return c.Post(GetTilePath(tile)+"/pin-grants", api.PINAttempt{PIN: pin})
 }
