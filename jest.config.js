@@ -1,4 +1,4 @@
-const NODE_TEST_DIRECTORIES = ['<rootDir>/test/dev/', '<rootDir>/test/fakes/'];
+const NODE_TEST_DIRECTORIES = ['dev', 'fakes', 'modules', 'plugins'].map((name) => `<rootDir>/test/${name}/`);
 
 // Package name prefixes that publish ES modules or JSX.
 const UNTRANSPILED_PACKAGES = [

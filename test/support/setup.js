@@ -50,3 +50,10 @@ jest.mock('expo-secure-store', () => {
         deleteItemAsync: async (key) => secrets.delete(key),
     };
 });
+
+// The Android implementation requires its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
