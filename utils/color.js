@@ -27,8 +27,13 @@ export function setColorAlpha(color, alpha) {
 
 /** Removes `ratio` of the chroma, and keeps the perceived lightness. */
 export function desaturateColor(color, ratio) {
-    const lch = colord(color).toLch();
-    return colord({ ...lch, c: lch.c * (1 - ratio) }).toHex();
+    return transferHue(color, color, 1 - ratio);
+}
+
+/** Keeps the lightness of `color`, and takes the hue and `chromaRatio` of the chroma from `source`. */
+export function transferHue(color, source, chromaRatio) {
+    const { c, h } = colord(source).toLch();
+    return colord({ l: colord(color).toLch().l, c: c * chromaRatio, h }).toHex();
 }
 
 export function isDarkColor(color) {

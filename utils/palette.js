@@ -7,6 +7,7 @@ import {
     isDarkColor,
     mixColors,
     setColorAlpha,
+    transferHue,
     WHITE,
 } from './color';
 
@@ -62,8 +63,12 @@ function createFilledColors(fill, accent) {
 }
 
 function createAlertColors({ theme }) {
-    // The tile's own hue is removed first, because green mixed with red gives brown.
-    const fill = mixColors(desaturateColor(theme.tileOff, 0.85), theme.alert, 0.2);
+    // A plain mix would give brown on a green tile.
+    const fill = transferHue(
+        mixColors(theme.tileOff, theme.alert, 0.14),
+        theme.alert,
+        isDarkColor(theme.tileOff) ? 0.45 : 0.2,
+    );
     const alertText = ensureContrast(theme.alert, [fill]);
     return {
         fill,
@@ -96,7 +101,8 @@ export function createPalette(theme, isStale = false) {
         secondaryText,
         control: setColorAlpha(text, 0.09),
         border: mixColors(background, text, 0.14),
-        glow: theme.tileOn,
+        // At full strength, the glow darkens a light page enough to cost the header its contrast.
+        glow: isDarkColor(background) ? theme.tileOn : mixColors(background, theme.tileOn, 0.35),
         tileColorsCache: new Map(),
     };
 }
@@ -107,7 +113,9 @@ export function getStatusColor({ theme, background }, status) {
 }
 
 function createTileColors({ theme, isStale }, tone, colorOverride, accent) {
-    const adjustColor = (color) => (color && isStale ? desaturateColor(color, STALE_DESATURATION) : color);
+    // A last known alarm is as urgent as a current one.
+    const isMuted = isStale && tone !== 'alarm';
+    const adjustColor = (color) => (color && isMuted ? desaturateColor(color, STALE_DESATURATION) : color);
     return COLOR_FACTORIES[tone]({
         theme: {
             text: theme.text,

@@ -14,7 +14,7 @@ export default function EmptyPanelView({ palette }) {
             title="No tiles yet"
             message={
                 isOwner
-                    ? 'Add your lights, locks and sensors to see them here.'
+                    ? 'Add your lights, locks and sensors.'
                     : 'Tiles appear here as soon as the owner adds them.'
             }
             color={palette.text}
