@@ -60,7 +60,7 @@ function handleUpdate(status, events) {
         return;
     }
     queuedUpdate = {
-        status: status === 'unreachable' && !onlineManager.isOnline() ? 'offline' : status,
+        status: events.length === 0 && !onlineManager.isOnline() ? 'offline' : status,
         events: [...(queuedUpdate?.events ?? []), ...events],
     };
     applyQueuedUpdate();

@@ -12,6 +12,8 @@ import Readout from './Readout';
 
 const TRACK_HEIGHT = 236;
 const STEP_PERCENT = 5;
+// Below this, the handle would cross the icon.
+const MIN_HANDLE_PERCENT = 28;
 
 /**
  * A vertical slider from 0 to 100 that calls `onChange(percent, options)` on release.
@@ -73,7 +75,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
                     </View>
                     <Animated.View style={[styles.fillClip, fillStyle]}>
                         <View style={[styles.fill, { backgroundColor: color }, getGradientStyle(gradient)]}>
-                            <View style={styles.handle} />
+                            {visiblePercent >= MIN_HANDLE_PERCENT && <View style={styles.handle} />}
                         </View>
                         <View style={styles.icon}>
                             <Icon size={26} color={COLORS.ink} />
