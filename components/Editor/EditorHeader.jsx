@@ -11,14 +11,11 @@ import ScreenHeader from '../ScreenHeader';
 import SaveStatus from './SaveStatus';
 import ViewModeButton from './ViewModeButton';
 
-/** When `isCompact`, EditorToolbar holds the view mode and Add, and Redo appears only once it is usable. */
+/** When `isCompact`, EditorToolbar holds Redo, the view mode and Add. */
 export default function EditorHeader({ editor, palette, isCompact, isListView, handlers, onDone }) {
     const { draft, saveStatus, canUndo, canRedo, actions } = editor;
     const colors = { color: palette.text, backgroundColor: palette.control };
     const tileCountText = `${draft.tiles.length} of ${MAX_TILE_COUNT} tiles`;
-    const redoButton = (
-        <IconButton icon={Redo2} label="Redo" disabled={!canRedo} onPress={actions.redo} {...colors} />
-    );
 
     return (
         <ScreenHeader
@@ -32,12 +29,18 @@ export default function EditorHeader({ editor, palette, isCompact, isListView, h
             }
             color={palette.text}
         >
-            {/* Before Undo, so that Undo stays under the finger when Redo appears. */}
-            {isCompact && canRedo && redoButton}
             <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={actions.undo} {...colors} />
-            {!isCompact && redoButton}
             {!isCompact && (
-                <ViewModeButton isListView={isListView} onPress={handlers.onToggleView} {...colors} />
+                <>
+                    <IconButton
+                        icon={Redo2}
+                        label="Redo"
+                        disabled={!canRedo}
+                        onPress={actions.redo}
+                        {...colors}
+                    />
+                    <ViewModeButton isListView={isListView} onPress={handlers.onToggleView} {...colors} />
+                </>
             )}
             <IconButton
                 icon={SlidersHorizontal}

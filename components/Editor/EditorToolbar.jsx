@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MAX_WIDTHS_PX, RADII, SHADOWS, SPACING } from '../../constants/tokens';
@@ -11,10 +12,21 @@ import ViewModeButton from './ViewModeButton';
 
 export const TOOLBAR_HEIGHT_PX = 62;
 
-export default function EditorToolbar({ selectedTile, isListView, bottom, handlers }) {
+/** Redo floats above the toolbar while `onRedo` is set, because a phone's header has no room for it. */
+export default function EditorToolbar({ selectedTile, isListView, bottom, handlers, onRedo }) {
     return (
         <View style={[styles.frame, { bottom }]}>
-            <View role="toolbar" style={styles.toolbar}>
+            {onRedo && (
+                <Button
+                    label="Redo"
+                    icon={Redo2}
+                    variant="secondary"
+                    size="small"
+                    style={styles.surface}
+                    onPress={onRedo}
+                />
+            )}
+            <View role="toolbar" style={[styles.surface, styles.toolbar]}>
                 {selectedTile ? (
                     <>
                         <IconButton
@@ -39,7 +51,7 @@ export default function EditorToolbar({ selectedTile, isListView, bottom, handle
                     </>
                 ) : (
                     <AppText variant="caption" style={styles.hint}>
-                        {'Tap a tile to edit,\nhold to move it'}
+                        {`Tap a tile to edit,\n${isListView ? 'drag to reorder' : 'hold to move it'}`}
                     </AppText>
                 )}
                 <ViewModeButton variant="plain" isListView={isListView} onPress={handlers.onToggleView} />
@@ -55,7 +67,14 @@ const styles = StyleSheet.create({
         left: SPACING.gutter,
         right: SPACING.gutter,
         alignItems: 'center',
+        gap: SPACING.gap,
         pointerEvents: 'box-none',
+    },
+    surface: {
+        borderWidth: 1,
+        borderColor: COLORS.border,
+        backgroundColor: COLORS.dialog,
+        boxShadow: SHADOWS.floating,
     },
     hint: { flex: 1, paddingLeft: 14 },
     toolbar: {
@@ -68,9 +87,5 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingHorizontal: 8,
         borderRadius: RADII.capsule,
-        borderWidth: 1,
-        borderColor: COLORS.border,
-        backgroundColor: COLORS.dialog,
-        boxShadow: SHADOWS.floating,
     },
 });

@@ -76,6 +76,7 @@ export default function PanelEditor({ onDone }) {
                         isListView={isListView}
                         bottom={bottomInset}
                         handlers={handlers}
+                        onRedo={editor.canRedo ? editor.actions.redo : undefined}
                     />
                 )}
             </Screen>

@@ -1,26 +1,15 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../constants/tokens';
+import { COLORS } from '../../constants/tokens';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useLivePanel } from '../../hooks/useLivePanel';
 import { usePanelStore } from '../../stores/panelStore';
 import ErrorState from '../ErrorState';
 import Sidebar from '../Navigation/Sidebar';
+import PanelSkeleton from '../PanelView/PanelSkeleton';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
-import Skeleton from '../Skeleton';
 import PanelEditor from './PanelEditor';
-
-function EditorSkeleton() {
-    return (
-        <View style={styles.skeletons}>
-            {range(9).map((index) => (
-                <Skeleton key={index} style={styles.skeleton} />
-            ))}
-        </View>
-    );
-}
 
 export default function PanelEditorScreen() {
     const { id: panelId } = useLocalSearchParams();
@@ -44,7 +33,7 @@ export default function PanelEditorScreen() {
                     {status === 'failed' ? (
                         <ErrorState error={{ code: 'unavailable' }} onRetry={retry} />
                     ) : (
-                        <EditorSkeleton />
+                        <PanelSkeleton />
                     )}
                 </Screen>
             )}
@@ -54,12 +43,4 @@ export default function PanelEditorScreen() {
 
 const styles = StyleSheet.create({
     screen: { flex: 1, flexDirection: 'row', backgroundColor: COLORS.page },
-    skeletons: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        gap: SPACING.gap,
-        padding: SPACING.gutter,
-        paddingTop: 8,
-    },
-    skeleton: { flexGrow: 1, flexBasis: '30%', height: 110 },
 });

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import IconOption from './IconOption';
 
 const MIN_OPTION_SIZE_PX = 54;
@@ -34,6 +34,7 @@ function IconGrid({ query, iconIds, selectedIconId, onSelect }) {
                     updateCellsBatchingPeriod={0}
                     windowSize={3}
                     keyboardShouldPersistTaps="handled"
+                    onScrollBeginDrag={Keyboard.dismiss}
                     columnWrapperStyle={styles.row}
                     renderItem={({ item: iconId }) => (
                         <IconOption

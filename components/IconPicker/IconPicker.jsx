@@ -1,16 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIconEntries } from '../../hooks/editor/useIconEntries';
 import { searchIcons } from '../../utils/editor/iconSearch';
 import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
+import QueryPlaceholder from '../QueryPlaceholder';
 import SearchField from '../SearchField';
-import Skeleton from '../Skeleton';
 import IconGrid from './IconGrid';
 
 export default function IconPicker({ suggestedIconIds, selectedIconId, onSelect }) {
-    const { data: entries, error, refetch } = useIconEntries();
+    const entriesQuery = useIconEntries();
+    const entries = entriesQuery.data;
     const [query, setQuery] = useState('');
     // The grid renders at low priority, so a keystroke never waits for it.
     const deferredQuery = useDeferredValue(query);
@@ -20,8 +19,9 @@ export default function IconPicker({ suggestedIconIds, selectedIconId, onSelect 
     );
 
     function renderResults() {
-        if (error) return <ErrorState error={error} onRetry={refetch} />;
-        if (!iconIds) return <Skeleton style={styles.skeleton} />;
+        if (!iconIds) {
+            return <QueryPlaceholder query={entriesQuery} rowHeights={[62, 62, 62, 62]} columnCount={5} />;
+        }
         if (iconIds.length === 0) {
             return (
                 <EmptyState
@@ -52,7 +52,3 @@ export default function IconPicker({ suggestedIconIds, selectedIconId, onSelect 
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    skeleton: { flex: 1 },
-});

@@ -6,6 +6,7 @@ export function useIconEntries() {
     return useQuery({
         queryKey: ['iconEntries'],
         queryFn: async () => createIconEntries(await loadIconIndex()),
-        staleTime: Infinity,
+        // Unlike Infinity, 'static' also ignores invalidation.
+        staleTime: 'static',
     });
 }

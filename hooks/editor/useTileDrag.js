@@ -49,7 +49,7 @@ export function useTileDrag({ targets, selectedTileId, metrics, scroll, onDrop }
                 const distance = translation.get()[axis];
                 const position = session.get().startPosition[axis] + distance;
                 const velocity = getEdgeScrollVelocity(position, distance, scroll[axis].viewportLength);
-                scroll[axis].scrollBy(velocity * (timeSincePreviousFrame ?? 0), false);
+                scroll[axis].scrollBy(velocity * (timeSincePreviousFrame ?? 0));
             }
             updateOffset();
         },

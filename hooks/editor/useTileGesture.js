@@ -24,21 +24,23 @@ export function useTileGesture({ targets, selectedTileId, onStart, onMove, onEnd
                 const hit = findDragTarget(targets, selectedTileId, point);
                 const needsHold =
                     event.pointerType !== PointerType.MOUSE && hit?.target.id !== selectedTileId;
-                if (hit) press.set({ ...hit, point });
+                press.set(hit && { ...hit, point });
                 if (!hit || (isImmediate && needsHold)) stateManager.fail();
             })
             .onStart(() => {
                 'worklet';
-                onStart(press.get());
+                // iOS starts the hold timer after onTouchesDown, so a gesture that failed there can activate.
+                if (press.get()) onStart(press.get());
             })
             .onUpdate(({ absoluteX, absoluteY }) => {
                 'worklet';
+                if (!press.get()) return;
                 const { point } = press.get();
                 onMove({ x: absoluteX - point.absoluteX, y: absoluteY - point.absoluteY });
             })
             .onEnd((_event, isReleased) => {
                 'worklet';
-                onEnd(isReleased);
+                if (press.get()) onEnd(isReleased);
             });
     }
 

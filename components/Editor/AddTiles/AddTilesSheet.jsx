@@ -1,6 +1,7 @@
 import xorWith from 'lodash/xorWith';
 import { useState } from 'react';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
+import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
 import { createTemplate, hasSameTarget } from '../../../utils/editor/tileTemplates';
 import { formatCount } from '../../../utils/text';
 import Banner from '../../Banner';
@@ -26,6 +27,8 @@ function includesTarget(tiles, template) {
 export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
     const [tab, setTab] = useState(TABS[0].value);
     const [templates, setTemplates] = useState([]);
+    // Above a phone's keyboard, the tabs and an idle footer would leave no room for search results.
+    const isKeyboardVisible = useIsKeyboardVisible();
     const { Options } = TABS.find(({ value }) => value === tab);
     const remainingCount = MAX_TILE_COUNT - draft.tiles.length;
     const isOverLimit = templates.length > remainingCount;
@@ -60,10 +63,12 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
             isDocked={isDocked}
             isScrollable={false}
             isTall
-            footer={Options && footer}
+            footer={Options && (templates.length > 0 || !isKeyboardVisible) && footer}
             onClose={onClose}
         >
-            <SegmentedControl label="Kind of tile" options={TABS} value={tab} onChange={setTab} />
+            {!isKeyboardVisible && (
+                <SegmentedControl label="Kind of tile" options={TABS} value={tab} onChange={setTab} />
+            )}
             {Options ? (
                 <Options panel={draft.panel} selection={selection} />
             ) : (

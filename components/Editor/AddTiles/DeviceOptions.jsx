@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../../constants/tokens';
+import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
 import { useDevices } from '../../../hooks/useDevices';
 import { filterDevices, getRoomNames } from '../../../utils/editor/deviceOptions';
 import { formatCount } from '../../../utils/text';
@@ -19,6 +20,7 @@ export default function DeviceOptions({ panel, selection, firstDeviceId }) {
     const query = useDevices(panel.locationId, { refetchInterval: REFRESH_INTERVAL_MS });
     const [searchText, setSearchText] = useState('');
     const [selectedRoomName, setSelectedRoomName] = useState(null);
+    const isKeyboardVisible = useIsKeyboardVisible();
     const devices = query.data && sortBy(query.data, ({ id }) => id !== firstDeviceId);
     const roomNames = getRoomNames(devices ?? []);
     const emptyMessage = devices?.length
@@ -32,8 +34,10 @@ export default function DeviceOptions({ panel, selection, firstDeviceId }) {
                 placeholder={`Search ${devices ? formatCount(devices.length, 'device') : 'devices'}`}
                 onChangeText={setSearchText}
             />
-            {roomNames.length > 1 && (
+            {roomNames.length > 1 && (selectedRoomName !== null || !isKeyboardVisible) && (
                 <ScrollView
+                    role="radiogroup"
+                    aria-label="Room"
                     horizontal
                     showsHorizontalScrollIndicator={false}
                     keyboardShouldPersistTaps="handled"

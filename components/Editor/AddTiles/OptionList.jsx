@@ -1,8 +1,6 @@
-import range from 'lodash/range';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../../../constants/tokens';
-import ErrorState from '../../ErrorState';
-import Skeleton from '../../Skeleton';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { COLORS, RADII } from '../../../constants/tokens';
+import QueryPlaceholder from '../../QueryPlaceholder';
 
 function Divider() {
     return <View style={styles.divider} />;
@@ -10,16 +8,7 @@ function Divider() {
 
 /** A virtualized card of `items`, which are undefined while `query` has no data. */
 export default function OptionList({ query, items, emptyState, renderRow }) {
-    if (!items && query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    if (!items) {
-        return (
-            <View style={styles.skeletons}>
-                {range(4).map((index) => (
-                    <Skeleton key={index} style={styles.skeleton} />
-                ))}
-            </View>
-        );
-    }
+    if (!items) return <QueryPlaceholder query={query} rowHeights={[62, 62, 62, 62]} />;
     return (
         <FlatList
             data={items}
@@ -27,6 +16,7 @@ export default function OptionList({ query, items, emptyState, renderRow }) {
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={emptyState}
             keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
             windowSize={7}
             style={styles.list}
             contentContainerStyle={styles.content}
@@ -44,6 +34,4 @@ const styles = StyleSheet.create({
     },
     content: { paddingHorizontal: 18 },
     divider: { height: 1, backgroundColor: COLORS.border },
-    skeletons: { gap: SPACING.gap },
-    skeleton: { height: 62 },
 });

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../../constants/tokens';
 import { useThemes } from '../../../hooks/useThemes';
 import AppText from '../../AppText';
-import ErrorState from '../../ErrorState';
-import Skeleton from '../../Skeleton';
-import Touchable from '../../Touchable';
+import QueryPlaceholder from '../../QueryPlaceholder';
 import Section from '../../Section';
+import Touchable from '../../Touchable';
 
 const SAMPLE_FIELDS = ['tileOn', 'tileOff', 'tileOff', 'alert'];
 
@@ -31,15 +30,11 @@ function ThemeOption({ theme, isSelected, onPress }) {
 }
 
 export default function ThemeSection({ themeId, onChange }) {
-    const { data: themes, error, refetch } = useThemes();
+    const query = useThemes();
+    const themes = query.data;
     return (
         <Section title="Theme">
-            {!themes &&
-                (error ? (
-                    <ErrorState error={error} onRetry={refetch} />
-                ) : (
-                    <Skeleton style={styles.skeleton} />
-                ))}
+            {!themes && <QueryPlaceholder query={query} rowHeights={[74]} columnCount={4} />}
             {themes && (
                 <View role="radiogroup" aria-label="Theme" style={styles.options}>
                     {themes.map((theme) => (
@@ -73,5 +68,4 @@ const styles = StyleSheet.create({
         borderColor: COLORS.borderStrong,
     },
     sampleTile: { width: 21, height: 21, borderRadius: 6 },
-    skeleton: { height: 96 },
 });
