@@ -13,6 +13,8 @@ const CACHE_INTERVAL_MS = 30_000;
 // Long enough for the next screen to take over the same stream.
 const RELEASE_DELAY_MS = 1_000;
 
+const kioskCommandListeners = new Set();
+
 let connection = null;
 let queuedUpdate = null;
 let subscriberCount = 0;
@@ -64,6 +66,14 @@ function handleUpdate(status, events) {
         events: [...(queuedUpdate?.events ?? []), ...events],
     };
     applyQueuedUpdate();
+    for (const { data } of events.filter(({ type }) => type === 'kioskCommand')) {
+        kioskCommandListeners.forEach((listener) => listener(data));
+    }
+}
+
+export function subscribeToKioskCommands(listener) {
+    kioskCommandListeners.add(listener);
+    return () => kioskCommandListeners.delete(listener);
 }
 
 /** Replaces the stream. States are marked stale until the new one delivers its snapshot. */

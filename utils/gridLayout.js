@@ -4,6 +4,7 @@ const MIN_CELL_SIZE = 60;
 const MIN_CELL_SCALE = 0.7;
 const MAX_CELL_SCALE = 1.5;
 const MIN_ROW_SCALE = 0.8;
+const MAX_ROW_SCALE = 1.4;
 
 /** Cells flex around `tileSizePx` to fill `availableWidth`. Below the smallest scale, columns are removed. */
 export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, availableWidth) {
@@ -15,12 +16,17 @@ export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, available
     return { columnCount, cellWidth, cellHeight: Math.round(Math.min(cellWidth, tileSizePx)), gap };
 }
 
-/** Shortens the rows of a grid that is slightly taller than `availableHeight`, so that a wall panel does not scroll. */
-export function fitRowHeight(metrics, tiles, availableHeight) {
+/**
+ * Shortens the rows of a grid that is slightly taller than `availableHeight`, so that a wall panel does
+ * not scroll. With `canStretch`, also lengthens the rows of one that is slightly shorter.
+ */
+export function fitRowHeight(metrics, tiles, availableHeight, { canStretch = false } = {}) {
     const { cellHeight, gap } = metrics;
     const fittingHeight = Math.floor((availableHeight + gap) / getRowCount(tiles) - gap);
-    const canFit = fittingHeight >= Math.max(MIN_CELL_SIZE, cellHeight * MIN_ROW_SCALE);
-    return canFit ? { ...metrics, cellHeight: Math.min(cellHeight, fittingHeight) } : metrics;
+    const minHeight = Math.max(MIN_CELL_SIZE, cellHeight * MIN_ROW_SCALE);
+    const maxHeight = canStretch ? cellHeight * MAX_ROW_SCALE : cellHeight;
+    const canFit = fittingHeight >= minHeight && fittingHeight <= maxHeight;
+    return canFit ? { ...metrics, cellHeight: fittingHeight } : metrics;
 }
 
 /** Edges are rounded, rather than widths, so that every gap is the same whole number of pixels. */

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
+import { useIsKioskActive } from '../../stores/kioskStore';
 import { usePanelStore } from '../../stores/panelStore';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
 export default function EmptyPanelView({ palette }) {
     const panelId = usePanelStore((state) => state.panelId);
+    const isKioskActive = useIsKioskActive();
     const isOwner = usePanelStore((state) => state.role === 'owner');
     return (
         <EmptyState
@@ -21,7 +23,7 @@ export default function EmptyPanelView({ palette }) {
             secondaryColor={palette.secondaryText}
             iconColor={palette.text}
         >
-            {isOwner && (
+            {isOwner && !isKioskActive && (
                 <Button
                     label="Add tiles"
                     icon={Plus}

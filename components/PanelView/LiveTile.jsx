@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useTileDescription } from '../../hooks/useTileDescription';
 import { useTileDevice } from '../../hooks/useTileDevice';
+import { switchPanel } from '../../stores/kioskStore';
 import {
     authorizeTile,
     openDeviceSheet,
@@ -16,9 +16,7 @@ import TileButton from './TileButton';
 import TileSteppers from './TileSteppers';
 
 async function openLinkedPanel(tile, label) {
-    // Replacing the route keeps the history short on a kiosk that switches panels for months.
-    if (await authorizeTile(tile, { label, actionLabel: 'Open' }))
-        router.replace(`/panels/${tile.targetPanelId}`);
+    if (await authorizeTile(tile, { label, actionLabel: 'Open' })) switchPanel(tile.targetPanelId);
 }
 
 /** Returns `{onTap, onLongPress?, sendsCommand?}`, or null if the tile does nothing. */

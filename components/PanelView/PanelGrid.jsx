@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RANGES } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useIsKioskActive } from '../../stores/kioskStore';
 import { usePanelStore } from '../../stores/panelStore';
 import {
     arrangeTiles,
@@ -23,6 +24,7 @@ export default function PanelGrid({ palette }) {
     const { width, height, fontScale: systemFontScale } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
+    const isKioskActive = useIsKioskActive();
     const panel = usePanelStore((state) => state.panel);
     const tiles = usePanelStore((state) => state.tiles);
     const scenesById = usePanelStore((state) => state.scenesById);
@@ -39,6 +41,7 @@ export default function PanelGrid({ palette }) {
         widthMetrics,
         arrangedTiles,
         height - insets.top - insets.bottom - RESERVED_HEIGHT,
+        { canStretch: isKioskActive },
     );
 
     const rowHeight = metrics.cellHeight + metrics.gap;

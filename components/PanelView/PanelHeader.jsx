@@ -3,10 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormFactor } from '../../hooks/useFormFactor';
+import { useIsKioskActive } from '../../stores/kioskStore';
 import { usePanelStore } from '../../stores/panelStore';
 import { formatAge } from '../../utils/text';
 import { joinStateText } from '../../utils/tiles/describeTile';
 import IconButton from '../IconButton';
+import KioskHeader from '../Kiosk/KioskHeader';
+import StartKioskButton from '../Kiosk/StartKioskButton';
 import ScreenHeader from '../ScreenHeader';
 import SummaryChips from './SummaryChips';
 
@@ -21,6 +24,7 @@ function getSubtitle({ location, role, serverTime }, staleReason, nowMs) {
 
 export default function PanelHeader({ palette, staleReason }) {
     const { isWide } = useFormFactor();
+    const isKioskActive = useIsKioskActive();
     const nowMs = useCurrentMinute(staleReason !== null);
     const panel = usePanelStore((state) => state.panel);
     const isOwner = usePanelStore((state) => state.role === 'owner');
@@ -28,7 +32,15 @@ export default function PanelHeader({ palette, staleReason }) {
 
     const canManage = isOwner && !DISCONNECTED_REASONS.includes(staleReason);
     const buttonColors = { color: palette.text, backgroundColor: palette.control };
+    const summary = isWide && !staleReason && <SummaryChips palette={palette} />;
 
+    if (isKioskActive) {
+        return (
+            <KioskHeader title={panel.name} subtitle={subtitle} palette={palette}>
+                {summary}
+            </KioskHeader>
+        );
+    }
     return (
         <ScreenHeader
             title={panel.name}
@@ -38,7 +50,7 @@ export default function PanelHeader({ palette, staleReason }) {
             secondaryColor={palette.secondaryText}
             buttonColor={palette.control}
         >
-            {isWide && !staleReason && <SummaryChips palette={palette} />}
+            {summary}
             {canManage && isWide && (
                 <IconButton
                     icon={UserRoundPlus}
@@ -55,6 +67,7 @@ export default function PanelHeader({ palette, staleReason }) {
                     onPress={() => router.push(`/panels/${panel.id}/edit`)}
                 />
             )}
+            <StartKioskButton panelId={panel.id} palette={palette} />
         </ScreenHeader>
     );
 }

@@ -7,6 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useHubConsent } from '../../hooks/useHubConsent';
+import { useIsKioskActive } from '../../stores/kioskStore';
 import { usePanelStore } from '../../stores/panelStore';
 import { getStatusColor } from '../../utils/palette';
 import Banner from '../Banner';
@@ -29,7 +30,8 @@ const BANNERS = {
 };
 
 export default function StaleBanner({ palette, staleReason }) {
-    const isOwner = usePanelStore((state) => state.role === 'owner');
+    const isKioskActive = useIsKioskActive();
+    const canManage = usePanelStore((state) => state.role === 'owner') && !isKioskActive;
     const locationId = usePanelStore((state) => state.location?.id);
     const { openConsent, isOpening } = useHubConsent(locationId);
     if (!BANNERS[staleReason]) return null;
@@ -46,8 +48,8 @@ export default function StaleBanner({ palette, staleReason }) {
         <Banner
             icon={icon}
             color={getStatusColor(palette, status)}
-            message={ownerAction && !isOwner ? `${message} — let the owner know` : message}
-            action={isOwner && ownerAction}
+            message={ownerAction && !canManage ? `${message} — let the owner know` : message}
+            action={canManage && ownerAction}
             style={styles.banner}
         />
     );
