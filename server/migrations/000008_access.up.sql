@@ -14,10 +14,11 @@ SELECT sessions.id AS session_id, user_grants.panel_id, user_grants.accepted_at,
     least(user_grants.ends_at, sessions.expires_at)::timestamptz AS ends_at
 FROM sessions
 JOIN (
-    SELECT user_id, panel_id, role, accepted_at, ends_at FROM shares WHERE state = 'active'
+    -- A branch with its own WHERE clause is not flattened, and every join would scan its whole table.
+    SELECT user_id, panel_id, role, state, accepted_at, ends_at FROM shares
     UNION ALL
-    SELECT owner_id, id, 'owner', NULL, NULL FROM panels
-) AS user_grants ON user_grants.user_id = sessions.user_id
+    SELECT owner_id, id, 'owner', 'active', NULL, NULL FROM panels
+) AS user_grants ON user_grants.user_id = sessions.user_id AND user_grants.state = 'active'
 WHERE sessions.paired_role IS NULL OR EXISTS (
     SELECT FROM session_panels
     WHERE session_panels.session_id = sessions.id AND session_panels.panel_id = user_grants.panel_id

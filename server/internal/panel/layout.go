@@ -49,7 +49,7 @@ func (e *edit) applyLayout(ctx context.Context, update api.LayoutUpdate) error {
 	if err != nil {
 		return fmt.Errorf("encode tile positions: %w", err)
 	}
-	return e.queries.UpdateTilePositions(ctx, encodedPositions)
+	return e.queries.UpdateTilePositions(ctx, database.UpdateTilePositionsParams{PanelID: e.panel.ID, Positions: encodedPositions})
 }
 
 // placement says how a tile gets its position.

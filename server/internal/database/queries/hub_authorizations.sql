@@ -31,9 +31,16 @@ SELECT id FROM hub_authorizations WHERE refused_at IS NULL AND refresh_at <= @no
 -- name: ListUnusedHubAuthorizations :many
 SELECT hub_authorizations.id
 FROM hub_authorizations
-WHERE (sqlc.narg(id)::uuid IS NULL OR hub_authorizations.id = sqlc.narg(id))
-    AND NOT EXISTS (SELECT FROM locations WHERE locations.authorization_id = hub_authorizations.id)
+WHERE NOT EXISTS (SELECT FROM locations WHERE locations.authorization_id = hub_authorizations.id)
     AND NOT EXISTS (SELECT FROM hub_consents WHERE hub_consents.authorization_id = hub_authorizations.id);
+
+-- name: IsHubAuthorizationUnused :one
+SELECT EXISTS (
+    SELECT FROM hub_authorizations
+    WHERE hub_authorizations.id = @id
+        AND NOT EXISTS (SELECT FROM locations WHERE locations.authorization_id = @id)
+        AND NOT EXISTS (SELECT FROM hub_consents WHERE hub_consents.authorization_id = @id)
+);
 
 -- name: DeleteHubAuthorization :exec
 DELETE FROM hub_authorizations WHERE id = @id;

@@ -46,7 +46,7 @@ WHERE id = $1 AND panel_id = $2;
 -- name: UpdateTilePositions :exec
 UPDATE tiles SET x = requested.x, y = requested.y, w = requested.w, h = requested.h
 FROM jsonb_to_recordset(@positions::jsonb) AS requested (id uuid, x integer, y integer, w integer, h integer)
-WHERE tiles.id = requested.id
+WHERE tiles.panel_id = @panel_id AND tiles.id = requested.id
     AND (tiles.x, tiles.y, tiles.w, tiles.h) <> (requested.x, requested.y, requested.w, requested.h);
 
 -- name: DeleteRemovedTiles :exec

@@ -18,8 +18,8 @@ const taskUniquenessWindow = time.Minute
 // ReleaseIfUnused uninstalls and deletes an authorization that no location or consent refers to.
 // TokenTimer retries after a failure.
 func (s *Service) ReleaseIfUnused(ctx context.Context, authorizationID uuid.UUID) error {
-	unusedIDs, err := s.DB.ListUnusedHubAuthorizations(ctx, &authorizationID)
-	if err != nil || len(unusedIDs) == 0 {
+	isUnused, err := s.DB.IsHubAuthorizationUnused(ctx, authorizationID)
+	if err != nil || !isUnused {
 		return err
 	}
 	err = s.Call(ctx, authorizationID, func(token hub.Token) error { return s.Hub.Uninstall(ctx, token) })
@@ -46,7 +46,7 @@ func (s *Service) enqueueTokenTasks(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list authorizations to refresh: %w", err)
 	}
-	unusedIDs, err := s.DB.ListUnusedHubAuthorizations(ctx, nil)
+	unusedIDs, err := s.DB.ListUnusedHubAuthorizations(ctx)
 	if err != nil {
 		return fmt.Errorf("list unused authorizations: %w", err)
 	}
