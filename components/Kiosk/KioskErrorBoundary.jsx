@@ -22,6 +22,10 @@ export default class KioskErrorBoundary extends Component {
         return { error };
     }
 
+    componentDidCatch() {
+        this.props.onError();
+    }
+
     render() {
         const { error } = this.state;
         if (!error) return this.props.children;

@@ -1,6 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
-import { useLivePanel } from '../../hooks/useLivePanel';
 import LoadedPanelView from '../PanelView/LoadedPanelView';
 import PanelSkeleton from '../PanelView/PanelSkeleton';
 import Screen from '../Screen';
@@ -20,9 +19,7 @@ const NOTICES = {
     },
 };
 
-export default function KioskPanel({ panelId }) {
-    const { status } = useLivePanel(panelId);
-
+export default function KioskPanel({ status }) {
     if (status === 'ready') return <LoadedPanelView />;
     if (status in NOTICES) return <KioskNotice {...NOTICES[status]} />;
     return (

@@ -1,0 +1,111 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useMediaStore } from '../../../stores/mediaStore';
+import { buildContactSensor, buildDeviceTile } from '../../support/panelFixtures';
+import { advanceTime } from '../../support/renderApp';
+import {
+    getBrightness,
+    isKioskShown,
+    isScreenDimmed,
+    MINUTE_MS,
+    renderKiosk,
+} from '../../support/renderKiosk';
+import { getButton, pressButton } from '../../support/renderPanel';
+
+const SENSORS = [
+    buildContactSensor(),
+    buildDeviceTile('Hallway', 'status', { motion: 'inactive' }),
+    buildDeviceTile('Porch', 'status', { motion: 'inactive' }),
+    buildDeviceTile('Smoke', 'status', { smoke: 'clear' }),
+];
+
+async function renderDimmedKiosk(config, options) {
+    const server = await renderKiosk({ dimMin: 1, ...config }, options);
+    await advanceTime(MINUTE_MS);
+    return server;
+}
+
+test('a touch restarts the dim timer', async () => {
+    await renderKiosk({ dimMin: 1 });
+    await advanceTime(50_000);
+    fireEvent(screen.getByText('Downstairs'), 'touchStart');
+    await advanceTime(59_000);
+    expect(isScreenDimmed()).toBe(false);
+    await advanceTime(1000);
+    expect(isScreenDimmed()).toBe(true);
+});
+
+test('dimming lowers the brightness and suspends cameras until the screen wakes', async () => {
+    await renderDimmedKiosk();
+    expect(await getBrightness()).toBe(0.01);
+    expect(useMediaStore.getState().isSuspended).toBe(true);
+
+    await pressButton('Wake screen');
+    expect(await getBrightness()).toBe(0.8);
+    expect(useMediaStore.getState().isSuspended).toBe(false);
+});
+
+test('tiles stay covered during a waking double tap', async () => {
+    const server = await renderDimmedKiosk();
+    await pressButton('Wake screen');
+    await advanceTime(300);
+    expect(screen.queryByRole('button', { name: 'Coffee, Off' })).toBeNull();
+    await pressButton('Wake screen');
+
+    await advanceTime(500);
+    await pressButton('Coffee, Off');
+    expect(server.listCommands()).toEqual([['on']]);
+});
+
+test('the dimmed clock moves each minute', async () => {
+    await renderDimmedKiosk();
+    const initialStyle = screen.getByTestId('dimClock').props.style;
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByTestId('dimClock').props.style).not.toEqual(initialStyle);
+});
+
+test.each([
+    ['a selected motion sensor wakes', 'hallway', { motion: 'active' }, false],
+    ['a selected door sensor wakes', 'patio-door', { contact: 'open' }, false],
+    ['an alarm wakes', 'smoke', { smoke: 'detected' }, false],
+    ['another sensor does not wake', 'porch', { motion: 'active' }, true],
+    ["a selected sensor's battery does not wake", 'hallway', { battery: 80 }, true],
+])('%s the screen', async (_name, deviceId, values, isDimmed) => {
+    const server = await renderDimmedKiosk(
+        { wakeDeviceIds: ['hallway', 'patio-door'] },
+        { entries: SENSORS },
+    );
+    await server.sendValues(deviceId, values);
+    expect(isScreenDimmed()).toBe(isDimmed);
+});
+
+test('a panel link stays in kiosk mode, which returns to the start panel when idle', async () => {
+    const link = { tile: { id: 'link', kind: 'panelLink', label: 'Upstairs', targetPanelId: 'panel-2' } };
+    const server = await renderKiosk({ startPanelId: 'panel-1' }, { entries: [link] });
+    await pressButton(/^Upstairs/);
+    expect(isKioskShown()).toBe(true);
+    expect(server.getLastStatus().panelId).toBe('panel-2');
+
+    await advanceTime(2 * MINUTE_MS);
+    expect(server.getLastStatus().panelId).toBe('panel-1');
+});
+
+test('the panel recovers from a network loss without a touch', async () => {
+    const server = await renderKiosk();
+    await server.setOnline(false);
+    await advanceTime(10 * MINUTE_MS);
+    await server.setOnline(true);
+    await server.sendValues('coffee', { switch: 'on' });
+    expect(getButton('Coffee, On')).toBeEnabled();
+});
+
+test('the panel recovers from a render error without a touch', async () => {
+    const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const server = await renderKiosk();
+    await server.sendEvent('snapshot', { ...server.snapshot, panel: { ...server.snapshot.panel, name: {} } });
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(isKioskShown()).toBe(true);
+
+    await advanceTime(5000);
+    expect(await screen.findByRole('button', { name: 'Coffee, Off' })).toBeEnabled();
+    errorSpy.mockRestore();
+});
