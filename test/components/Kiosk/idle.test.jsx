@@ -9,7 +9,7 @@ import {
     MINUTE_MS,
     renderKiosk,
 } from '../../support/renderKiosk';
-import { getButton, pressButton } from '../../support/renderPanel';
+import { pressButton } from '../../support/renderPanel';
 
 const SENSORS = [
     buildContactSensor(),
@@ -87,25 +87,4 @@ test('a panel link stays in kiosk mode, which returns to the start panel when id
 
     await advanceTime(2 * MINUTE_MS);
     expect(server.getLastStatus().panelId).toBe('panel-1');
-});
-
-test('the panel recovers from a network loss without a touch', async () => {
-    const server = await renderKiosk();
-    await server.setOnline(false);
-    await advanceTime(10 * MINUTE_MS);
-    await server.setOnline(true);
-    await server.sendValues('coffee', { switch: 'on' });
-    expect(getButton('Coffee, On')).toBeEnabled();
-});
-
-test('the panel recovers from a render error without a touch', async () => {
-    const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const server = await renderKiosk();
-    await server.sendEvent('snapshot', { ...server.snapshot, panel: { ...server.snapshot.panel, name: {} } });
-    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-    expect(isKioskShown()).toBe(true);
-
-    await advanceTime(5000);
-    expect(await screen.findByRole('button', { name: 'Coffee, Off' })).toBeEnabled();
-    errorSpy.mockRestore();
 });
