@@ -24,7 +24,12 @@ import { getBlankPreviews } from './blankPreviews';
 import TemplatePicker, { getVariantName } from './TemplatePicker';
 
 // A phone previews fewer columns, so that the tiles' names stay legible.
-const LAYOUT_WIDTHS_PX = { narrow: 520, wide: 1240 };
+const MAX_PHONE_COLUMN_COUNT = 4;
+const PREVIEW_CELL_SCALE = 0.85;
+
+function getLayoutWidth({ columns, tileSizePx }, isWide) {
+    return (isWide ? columns : Math.min(columns, MAX_PHONE_COLUMN_COUNT)) * tileSizePx * PREVIEW_CELL_SCALE;
+}
 
 function findPreview(previews, selection) {
     const isSelected = (preview) =>
@@ -65,7 +70,7 @@ export default function NewPanelForm({ locations, location, onLocationChange }) 
             <GridPreview
                 label={`Preview of ${preview.name}`}
                 panel={preview}
-                layoutWidth={LAYOUT_WIDTHS_PX[isWide ? 'wide' : 'narrow']}
+                layoutWidth={getLayoutWidth(preview, isWide)}
                 theme={DEFAULT_THEME}
                 {...tileSources}
             />

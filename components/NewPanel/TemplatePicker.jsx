@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import House from 'lucide-react-native/icons/house';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -27,6 +28,7 @@ export function getVariantName(preview) {
 
 function TemplateOption({ template, previews, selectedPreview, onSelect }) {
     const isSelected = selectedPreview.template === template;
+    const defaultPreview = template === 'room' ? maxBy(previews, 'tiles.length') : previews[0];
     const hasVariants = getVariantName(previews[0]) !== undefined;
     return (
         <>
@@ -36,7 +38,7 @@ function TemplateOption({ template, previews, selectedPreview, onSelect }) {
                 aria-checked={isSelected}
                 value={hasVariants ? undefined : formatCount(previews[0].tiles.length, 'tile')}
                 trailing={<CheckMark isChecked={isSelected} />}
-                onPress={() => isSelected || onSelect(previews[0])}
+                onPress={() => isSelected || onSelect(defaultPreview)}
             />
             {isSelected && hasVariants && (
                 <View role="radiogroup" aria-label={TEMPLATE_ROWS[template].title} style={styles.variants}>
