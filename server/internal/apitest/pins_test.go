@@ -34,7 +34,7 @@ func (f *panelFixture) triggerLockout(tile api.Tile) api.Error {
 }
 
 func unlockThroughTile(user *testserver.Client, tile api.Tile) *testserver.Response {
-	return user.Post("/devices/"+tile.DeviceID.String()+"/command", api.DeviceCommand{TileID: tile.ID, Capability: "lock", Command: "unlock"})
+	return user.SendCommand(tile, "lock", "unlock")
 }
 
 func TestCorrectPINAllowsCommandsFor30Seconds(t *testing.T) {
@@ -99,7 +99,7 @@ func TestCorrectFifthAttemptResetsTheFailedAttemptCount(t *testing.T) {
 	assert.Equal(t, 4, *f.owner.SubmitPIN(tile, wrongPIN).RequireError(api.ErrorCodeWrongPIN).RemainingAttemptCount)
 }
 
-func TestParallelGuessesCannotExceedFiveAttempts(t *testing.T) {
+func TestConcurrentPINAttemptsCannotExceedFive(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	tile := f.addProtectedLock()

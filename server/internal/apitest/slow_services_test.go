@@ -110,7 +110,7 @@ func TestCommandIsNotSentAfterTheAppHasTimedOut(t *testing.T) {
 	assert.Empty(t, f.server.Hub.Commands())
 }
 
-func TestPanelOnAnotherInstanceCatchesUpAfterAHubOutage(t *testing.T) {
+func TestPanelOnAnotherInstanceIsSyncedAfterAHubOutage(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	tile := f.AddDeviceTile("Lamp", "")

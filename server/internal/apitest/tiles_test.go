@@ -170,7 +170,7 @@ func TestRefusedLayoutChangesNothing(t *testing.T) {
 	assert.Equal(t, expected, f.GetSnapshot(f.owner))
 }
 
-func TestRepeatedRemovalAndRestoreAreHarmless(t *testing.T) {
+func TestRepeatedRemovalAndRestoreAreIdempotent(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)
 	tile := f.addSpacer(2, 3, 2, 1)

@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
@@ -57,18 +56,6 @@ func OpenDependencies(ctx context.Context, settings config.Config, clock clockwo
 		MediaStore: mediaStore,
 		Verifiers:  verifiers,
 	}, nil
-}
-
-// NewRedisClient returns a client for redisURL that honors context deadlines. It connects on first use.
-func NewRedisClient(redisURL string) (*redis.Client, error) {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
-	}
-	options.ContextTimeoutEnabled = true
-	// While Redis is down, each write would otherwise wait through several dial backoffs.
-	options.DialerRetries = 1
-	return redis.NewClient(options), nil
 }
 
 // Close releases the PostgreSQL and Redis connections.

@@ -5,7 +5,7 @@ import "time"
 // MainComponent is the id of every device's primary component.
 const MainComponent = "main"
 
-// Location is a home on the hub platform.
+// Location is the hub platform's top-level group of devices.
 type Location struct {
 	ID   string
 	Name string

@@ -108,3 +108,10 @@ func (s *Service) toAPISource(row database.MediaSource, role api.Role) (api.Medi
 	}
 	return source, nil
 }
+
+// isVisibleTo reports whether role receives the URL or the asset of a source with visibility.
+func isVisibleTo(visibility api.MediaVisibility, role api.Role) bool {
+	return role == api.RoleOwner ||
+		visibility == api.MediaVisibilityEveryone ||
+		(visibility == api.MediaVisibilityMembers && role == api.RoleMember)
+}

@@ -5,7 +5,6 @@ import (
 	"regexp"
 	"strings"
 
-	"tilelight/server/api"
 	"tilelight/server/internal/apperror"
 )
 
@@ -44,11 +43,4 @@ func parseSourceURL(input string) (sourceURL, error) {
 		extension:     strings.ToLower(path.Ext(urlPath)),
 		mayHoldSecret: userInfo != "" || queryValuePattern.MatchString(query),
 	}, nil
-}
-
-// isVisibleTo reports whether role receives the URL or the asset of a source with visibility.
-func isVisibleTo(visibility api.MediaVisibility, role api.Role) bool {
-	return role == api.RoleOwner ||
-		visibility == api.MediaVisibilityEveryone ||
-		(visibility == api.MediaVisibilityMembers && role == api.RoleMember)
 }

@@ -9,7 +9,6 @@ import (
 
 	"tilelight/server/api"
 	"tilelight/server/internal/access"
-	"tilelight/server/internal/apperror"
 	"tilelight/server/internal/connector"
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/theme"
@@ -95,12 +94,4 @@ func toPanelSummary(row database.ListPanelSummariesRow, now time.Time) api.Panel
 		summary.ShareCount = new(row.ShareCount)
 	}
 	return summary
-}
-
-// mapNoRows converts the error of a query that matched no row to a notFound error for resourceName.
-func mapNoRows(err error, resourceName string) error {
-	if database.IsNoRows(err) {
-		return apperror.NotFound(resourceName)
-	}
-	return err
 }

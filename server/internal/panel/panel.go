@@ -10,6 +10,7 @@ import (
 
 	"tilelight/server/api"
 	"tilelight/server/internal/access"
+	"tilelight/server/internal/apperror"
 	"tilelight/server/internal/database"
 	"tilelight/server/internal/jobs"
 	"tilelight/server/internal/media"
@@ -57,4 +58,12 @@ func toAPIPanel(row database.Panel) api.Panel {
 		Revision:   row.Revision,
 		UpdatedAt:  row.UpdatedAt,
 	}
+}
+
+// mapNoRows converts the error of a query that matched no row to a notFound error for resourceName.
+func mapNoRows(err error, resourceName string) error {
+	if database.IsNoRows(err) {
+		return apperror.NotFound(resourceName)
+	}
+	return err
 }

@@ -78,7 +78,7 @@ func (s *Service) countAttempt(ctx context.Context, principal access.Principal, 
 	return tile, err
 }
 
-// rejectAttempt returns the error for a wrong PIN. If it started a lockout, open panels are told.
+// rejectAttempt returns the error for a wrong PIN. It publishes a lockout to open panels.
 func (s *Service) rejectAttempt(ctx context.Context, tile database.Tile) error {
 	if tile.PINLockedUntil == nil {
 		return apperror.New(api.ErrorCodeWrongPIN, "pin does not match").

@@ -28,7 +28,7 @@ func (s *Service) UpdateTile(ctx context.Context, principal access.Principal, ti
 	})
 }
 
-// DeleteTile removes a tile, which can be restored within restoreWindow. Repeating the call is harmless.
+// DeleteTile removes a tile, which can be restored within restoreWindow. It is idempotent.
 func (s *Service) DeleteTile(ctx context.Context, principal access.Principal, tileID uuid.UUID) error {
 	_, err := s.editStoredTile(ctx, principal, tileID, func(e *edit, tile *database.Tile) error {
 		if tile.RemovedAt != nil {
@@ -40,7 +40,7 @@ func (s *Service) DeleteTile(ctx context.Context, principal access.Principal, ti
 	return err
 }
 
-// RestoreTile undoes a removal. The tile keeps its PIN and its lockout. Repeating the call is harmless.
+// RestoreTile undoes a removal. The tile keeps its PIN and its lockout. It is idempotent.
 func (s *Service) RestoreTile(ctx context.Context, principal access.Principal, tileID uuid.UUID) (api.Tile, error) {
 	return s.editStoredTile(ctx, principal, tileID, func(e *edit, tile *database.Tile) error {
 		if tile.RemovedAt == nil {

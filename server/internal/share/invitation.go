@@ -101,7 +101,7 @@ func insertShare(ctx context.Context, queries *database.Queries, params database
 
 // ResendInvitation queues a pending share's mail again and restarts its invitationLifetime.
 func (s *Service) ResendInvitation(ctx context.Context, principal access.Principal, shareID uuid.UUID) (api.Share, error) {
-	if _, err := s.getOwnedShare(ctx, principal, shareID); err != nil {
+	if err := s.requireShareOwner(ctx, principal, shareID); err != nil {
 		return api.Share{}, err
 	}
 	if err := s.Limiter.CountHit(ctx, resendRule, shareID.String()); err != nil {

@@ -55,7 +55,7 @@ func (s *Service) ListShares(ctx context.Context, principal access.Principal, pa
 
 // UpdateShare changes a share's role or end date. Open streams follow at once.
 func (s *Service) UpdateShare(ctx context.Context, principal access.Principal, shareID uuid.UUID, update api.ShareUpdate) (api.Share, error) {
-	if _, err := s.getOwnedShare(ctx, principal, shareID); err != nil {
+	if err := s.requireShareOwner(ctx, principal, shareID); err != nil {
 		return api.Share{}, err
 	}
 	params := database.UpdateShareParams{ID: shareID, NewRole: (*string)(update.Role), HasEndsAt: update.EndsAt.IsSpecified()}
@@ -108,12 +108,12 @@ func (s *Service) getShare(ctx context.Context, shareID uuid.UUID) (database.Sha
 	return share, nil
 }
 
-func (s *Service) getOwnedShare(ctx context.Context, principal access.Principal, shareID uuid.UUID) (database.Share, error) {
+func (s *Service) requireShareOwner(ctx context.Context, principal access.Principal, shareID uuid.UUID) error {
 	share, err := s.getShare(ctx, shareID)
 	if err != nil {
-		return share, err
+		return err
 	}
-	return share, s.Access.RequirePanelOwner(ctx, principal, share.PanelID)
+	return s.Access.RequirePanelOwner(ctx, principal, share.PanelID)
 }
 
 func (s *Service) validateEndsAt(endsAt *time.Time) error {
