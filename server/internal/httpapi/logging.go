@@ -8,7 +8,6 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
-// logRequest stays on the stack of every open stream. Keeping such frames small halves that stack.
 func logRequest(c *gin.Context) {
 	startedAt := time.Now()
 	c.Next()

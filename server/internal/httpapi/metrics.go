@@ -20,10 +20,14 @@ func recordDuration(registerer prometheus.Registerer) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startedAt := time.Now()
 		c.Next()
-		operationID := "other"
-		if route, ok := c.Value(routeKey).(*routers.Route); ok {
-			operationID = route.Operation.OperationID
-		}
-		durations.WithLabelValues(operationID, strconv.Itoa(c.Writer.Status())).Observe(time.Since(startedAt).Seconds())
+		observeRequest(durations, c, time.Since(startedAt))
 	}
+}
+
+func observeRequest(durations *prometheus.HistogramVec, c *gin.Context, duration time.Duration) {
+	operationID := "other"
+	if route, ok := c.Value(routeKey).(*routers.Route); ok {
+		operationID = route.Operation.OperationID
+	}
+	durations.WithLabelValues(operationID, strconv.Itoa(c.Writer.Status())).Observe(duration.Seconds())
 }
