@@ -49,15 +49,19 @@ export function getGridSize(tiles, metrics) {
     return { width, height: Math.max(0, height) };
 }
 
-/** A tile that wraps to the next row leaves a gap, which the tile before it takes. */
-function fillRowEnds(packedTiles, columnCount) {
-    const tiles = [...packedTiles];
-    packedTiles.slice(0, -1).forEach((tile, index) => {
-        const rowEnd = { x: tile.x + tile.w, y: tile.y, w: columnCount - tile.x - tile.w, h: tile.h };
-        if (rowEnd.w > 0 && tiles[index + 1].y > tile.y && isAreaFree(tiles, rowEnd)) {
-            tiles[index] = { ...tile, w: tile.w + rowEnd.w };
-        }
-    });
+/** A tile that wraps leaves a gap, which the tile to its left or else the one above it takes. */
+function fillGaps(packedTiles, columnCount) {
+    const tiles = packedTiles.map((tile) => ({ ...tile }));
+    const lastTile = tiles.at(-1);
+    const isGap = (area) => area.x < columnCount && isAreaFree(tiles, area);
+    const isBeforeLastTile = ({ x, y }) => (y - lastTile.y || x - lastTile.x) < 0;
+    for (const tile of tiles.slice(0, -1)) {
+        while (isGap({ ...tile, x: tile.x + tile.w, w: 1 })) tile.w += 1;
+    }
+    for (const tile of tiles) {
+        const areaBelow = { ...tile, y: tile.y + tile.h, h: 1 };
+        if (isBeforeLastTile(areaBelow) && isGap(areaBelow)) tile.h += 1;
+    }
     return tiles;
 }
 
@@ -68,6 +72,6 @@ function fillRowEnds(packedTiles, columnCount) {
 export function arrangeTiles(tiles, panelColumnCount, columnCount) {
     const orderedTiles = sortByPosition(tiles.filter((tile) => tile.kind !== 'spacer'));
     return columnCount < panelColumnCount
-        ? fillRowEnds(packTiles(orderedTiles, columnCount), columnCount)
+        ? fillGaps(packTiles(orderedTiles, columnCount), columnCount)
         : orderedTiles;
 }

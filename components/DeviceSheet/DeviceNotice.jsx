@@ -14,9 +14,10 @@ function getStaleMessage({ health, healthChangedAt }, isStale, nowMs) {
 }
 
 /** Says why the device's state may be out of date, or why it has no controls. */
-export default function DeviceNotice({ device, isStale, nowMs }) {
+export default function DeviceNotice({ device, isStale, isDelayed, nowMs }) {
     const staleMessage = getStaleMessage(device, isStale, nowMs);
     if (staleMessage) return <Banner tone="warning" icon={CloudOff} message={staleMessage} />;
+    if (isDelayed) return <Banner tone="info" icon={Info} message="Updates about every 30 minutes." />;
     if (device.supported) return null;
     return (
         <Banner

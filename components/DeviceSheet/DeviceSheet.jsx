@@ -56,7 +56,7 @@ export default function DeviceSheet({ tile, onClose }) {
             footer={canControl && tile.controlType !== 'thermostat' && <CommandButtons {...controlProps} />}
             onClose={onClose}
         >
-            <DeviceNotice device={device} isStale={isStale} nowMs={nowMs} />
+            <DeviceNotice device={device} isStale={isStale} isDelayed={tile.isDelayed} nowMs={nowMs} />
             <Controls {...controlProps} isStale={isStale || isUnavailable} />
             <ReadingList tile={tile} device={device} hasControls={canControl} nowMs={nowMs} />
             <HistorySection tile={tile} device={device} />

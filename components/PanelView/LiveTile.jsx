@@ -56,7 +56,7 @@ function LiveTile({ tile, scene, palette, fontScale, isReadOnly, isMotionReduced
     const labelParts = [
         label,
         stateText,
-        palette.isStale && 'last known state',
+        (palette.isStale || tile.isDelayed) && 'last known state',
         tile.pinLength && 'PIN protected',
     ];
     return (

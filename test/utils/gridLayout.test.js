@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RANGES } from '../../constants/limits';
 import { arrangeTiles, fitRowHeight, getGridMetrics, getTileFrame } from '../../utils/gridLayout';
 import { isOverlapping, packTiles, sortByPosition } from '../../utils/gridPacking';
@@ -72,6 +72,19 @@ describe('grid layout', () => {
     ])('%i rows of 140 px in a height of 690 px are %i px high', (rowCount, expectedHeight) => {
         const tiles = [{ y: rowCount - 1, h: 1 }];
         expect(fitRowHeight({ cellHeight: 140, gap: 10 }, tiles, 690).cellHeight).toBe(expectedHeight);
+    });
+
+    test('reflow leaves no gap beside a 2x2 tile', () => {
+        const tiles = packTiles(
+            [
+                [2, 1],
+                [2, 2],
+                [1, 1],
+                [2, 1],
+            ].map(([w, h]) => ({ w, h })),
+            8,
+        );
+        expect(arrangeTiles(tiles, 8, 3)[2]).toEqual({ x: 2, y: 1, w: 1, h: 2 });
     });
 
     test('a grid that fits keeps its stored positions', () => {

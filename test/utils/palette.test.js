@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_THEME } from '../../constants/tokens';
 import { getContrast } from '../../utils/color';
 import { createPalette, getStatusColor, getTileColors } from '../../utils/palette';

@@ -74,6 +74,7 @@ function describeDeviceTile(tile, { device = MISSING_DEVICE }) {
     return {
         ...description,
         label,
+        badgeIconId: tile.isDelayed ? 'history' : undefined,
         since: hasDuration ? getAttributeState(device, tile).updatedAt : undefined,
         tapCommand: createCommand(tile, tapCommandName, ...tapArguments),
     };

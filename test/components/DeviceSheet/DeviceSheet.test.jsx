@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
+    buildContactSensor,
     buildFan,
     buildLight,
     buildShade,
@@ -122,6 +123,12 @@ describe('information', () => {
         expect(screen.getByText('1.24 kW')).toBeOnTheScreen();
         expect(screen.getByText('2 h ago')).toBeOnTheScreen();
         expect(screen.queryByText('Energy')).toBeNull();
+    });
+
+    test('a sensor without live events is marked, and its sheet says how often it updates', async () => {
+        await renderPanel([withTile(buildContactSensor(), { isDelayed: true })]);
+        await pressButton('Patio door, Closed, last known state');
+        expect(screen.getByText('Updates about every 30 minutes.')).toBeOnTheScreen();
     });
 
     test('an offline device gives its last value and age, and no controls', async () => {

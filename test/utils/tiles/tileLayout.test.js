@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RANGES } from '../../../constants/limits';
 import { describeTile } from '../../../utils/tiles/describeTile';
 import { countWrappedLines } from '../../../utils/tiles/textMetrics';
