@@ -1,11 +1,16 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../constants/tokens';
+import { useDismissKey } from '../../hooks/useDismissKey';
+import { useOverlayStore } from '../../stores/overlays';
 import Sheet from '../Sheet';
 import SheetContent from '../SheetContent';
 
 /** A Sheet that becomes a column beside the canvas when `isDocked`, so that edits stay in view. */
 export default function DockableSheet({ isDocked, ...sheetProps }) {
+    const isCovered = useOverlayStore((state) => state.overlays.length > 0);
+    useDismissKey(isDocked && !isCovered ? sheetProps.onClose : undefined);
+
     if (!isDocked) return <Sheet {...sheetProps} />;
     return (
         <SafeAreaView

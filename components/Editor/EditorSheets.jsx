@@ -26,7 +26,7 @@ export default function EditorSheets({ editor, interaction, theme, isDocked }) {
                 />
             )}
             {sheet?.name === 'panel' && <PanelSettingsSheet {...settingsProps} />}
-            {sheet?.name === 'tile' && selectedTile && (
+            {sheet?.name === 'tile' && (
                 <TileSettingsSheet
                     key={selectedTile.id}
                     {...settingsProps}

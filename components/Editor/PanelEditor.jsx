@@ -12,6 +12,7 @@ import { useThemes } from '../../hooks/useThemes';
 import { usePanelStore } from '../../stores/panelStore';
 import { createPalette } from '../../utils/palette';
 import Banner from '../Banner';
+import Sidebar from '../Navigation/Sidebar';
 import Screen from '../Screen';
 import EditorCanvas from './Canvas/EditorCanvas';
 import EditorHeader from './EditorHeader';
@@ -19,17 +20,18 @@ import EditorSheets from './EditorSheets';
 import EditorToolbar, { TOOLBAR_HEIGHT_PX } from './EditorToolbar';
 import TileList from './TileList';
 
-const DOCKED_MIN_WIDTH_PX = 1020;
+/** From this width, the sidebar and every header action fit beside a docked sheet. */
+const FULL_LAYOUT_MIN_WIDTH_PX = 1020;
 /** The share of a phone's screen that tile settings cover. The grid scrolls the tile above them. */
 const SHEET_HEIGHT_RATIO = 0.6;
 
 export default function PanelEditor({ onDone }) {
-    const { width, height, isWide } = useFormFactor();
-    const isDocked = width >= DOCKED_MIN_WIDTH_PX;
+    const { width, height, isWide, hasSidebar } = useFormFactor();
+    const isCompact = width < FULL_LAYOUT_MIN_WIDTH_PX;
     const isOnline = useIsOnline();
     const isUnreachable = usePanelStore((state) => state.connection === 'unreachable');
     const editor = usePanelEditor();
-    const interaction = useEditorInteraction(editor, isDocked);
+    const interaction = useEditorInteraction(editor, isCompact);
     const { selectedTile, isListView, handlers } = interaction;
 
     const savedTheme = usePanelStore((state) => state.theme);
@@ -37,18 +39,23 @@ export default function PanelEditor({ onDone }) {
     const palette = useMemo(() => createPalette(theme), [theme]);
 
     const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
-    const toolbarClearance = isDocked ? 0 : TOOLBAR_HEIGHT_PX + SPACING.gap;
-    const isUnderSheet = !isWide && selectedTile && interaction.sheet?.name === 'tile';
+    const toolbarClearance = isCompact ? TOOLBAR_HEIGHT_PX + SPACING.gap : 0;
+    const isUnderSheet = !isWide && interaction.sheet?.name === 'tile';
     const TileView = isListView ? TileList : EditorCanvas;
 
     return (
         <>
-            <Screen backgroundColor={palette.background} glowColor={palette.glow}>
+            {hasSidebar && !isCompact && <Sidebar />}
+            <Screen
+                backgroundColor={palette.background}
+                glowColor={palette.glow}
+                style={isWide && interaction.sheet && styles.screenBesideDock}
+            >
                 <StatusBar style={palette.isDark ? 'light' : 'dark'} />
                 <EditorHeader
                     editor={editor}
                     palette={palette}
-                    isCompact={!isDocked}
+                    isCompact={isCompact}
                     isListView={isListView}
                     handlers={handlers}
                     onDone={onDone}
@@ -70,7 +77,7 @@ export default function PanelEditor({ onDone }) {
                     selectedTileId={selectedTile?.id ?? null}
                     handlers={handlers}
                 />
-                {!isDocked && (
+                {isCompact && (
                     <EditorToolbar
                         selectedTile={selectedTile}
                         isListView={isListView}
@@ -80,11 +87,13 @@ export default function PanelEditor({ onDone }) {
                     />
                 )}
             </Screen>
-            <EditorSheets editor={editor} interaction={interaction} theme={theme} isDocked={isDocked} />
+            <EditorSheets editor={editor} interaction={interaction} theme={theme} isDocked={isWide} />
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    // The dock takes the right safe area inset.
+    screenBesideDock: { paddingRight: 0 },
     banner: { marginHorizontal: SPACING.gutter, marginBottom: 4 },
 });

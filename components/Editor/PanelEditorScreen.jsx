@@ -1,19 +1,15 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/tokens';
-import { useFormFactor } from '../../hooks/useFormFactor';
 import { useLivePanel } from '../../hooks/useLivePanel';
 import { usePanelStore } from '../../stores/panelStore';
+import DetailScreen from '../DetailScreen';
 import ErrorState from '../ErrorState';
-import Sidebar from '../Navigation/Sidebar';
 import PanelSkeleton from '../PanelView/PanelSkeleton';
-import Screen from '../Screen';
-import ScreenHeader from '../ScreenHeader';
 import PanelEditor from './PanelEditor';
 
 export default function PanelEditorScreen() {
     const { id: panelId } = useLocalSearchParams();
-    const { hasSidebar } = useFormFactor();
     const { status, retry } = useLivePanel(panelId);
     const role = usePanelStore((state) => state.role);
     const panelHref = `/panels/${panelId}`;
@@ -22,21 +18,20 @@ export default function PanelEditorScreen() {
     if (status === 'removed' || (status === 'ready' && role !== 'owner'))
         return <Redirect href={panelHref} />;
 
+    if (status !== 'ready') {
+        return (
+            <DetailScreen title="Edit panel" backHref={panelHref} maxWidth="100%">
+                {status === 'failed' ? (
+                    <ErrorState error={{ code: 'unavailable' }} onRetry={retry} />
+                ) : (
+                    <PanelSkeleton />
+                )}
+            </DetailScreen>
+        );
+    }
     return (
         <View style={styles.screen}>
-            {hasSidebar && <Sidebar />}
-            {status === 'ready' ? (
-                <PanelEditor key={panelId} onDone={() => router.dismissTo(panelHref)} />
-            ) : (
-                <Screen>
-                    <ScreenHeader title="Edit panel" backHref={panelHref} />
-                    {status === 'failed' ? (
-                        <ErrorState error={{ code: 'unavailable' }} onRetry={retry} />
-                    ) : (
-                        <PanelSkeleton />
-                    )}
-                </Screen>
-            )}
+            <PanelEditor key={panelId} onDone={() => router.dismissTo(panelHref)} />
         </View>
     );
 }

@@ -10,15 +10,15 @@ import { useEditorShortcuts } from './useEditorShortcuts';
  * Holds the selection, the view mode and the open sheet: `{name: 'add' | 'tile' | 'panel', startCell?}`.
  * `handlers` keeps its identity across edits, so that memoized tiles do not render again.
  */
-export function useEditorInteraction({ draft, actions }, isDocked) {
+export function useEditorInteraction({ draft, actions }, isCompact) {
     const [selectedTileId, setSelectedTileId] = useState(null);
     const [sheet, setSheet] = useState(draft.tiles.length === 0 ? { name: 'add' } : null);
     const [isListView, setIsListView] = useState(false);
     const selectedTile = findTile(draft, selectedTileId);
+    // Undo and other editors can also remove the tile whose settings are open.
+    if (sheet?.name === 'tile' && !selectedTile) setSheet(null);
 
     const handlers = useMemo(() => {
-        const closeTileSheet = () => setSheet((current) => (current?.name === 'tile' ? null : current));
-
         function editTile(tile) {
             setSelectedTileId(tile.id);
             setSheet({ name: 'tile' });
@@ -28,12 +28,11 @@ export function useEditorInteraction({ draft, actions }, isDocked) {
             if (newTiles.length === 0) return;
             triggerHaptic('success');
             setSelectedTileId(newTiles.at(-1).id);
-            setSheet((current) => (isDocked && current ? { name: 'tile' } : null));
+            setSheet((current) => (!isCompact && current ? { name: 'tile' } : null));
         }
 
         function removeTile(tile) {
             actions.removeTile(tile);
-            closeTileSheet();
             showToast({
                 title: 'Tile removed',
                 action: { label: 'Undo', onPress: () => actions.restoreTile(tile) },
@@ -56,8 +55,8 @@ export function useEditorInteraction({ draft, actions }, isDocked) {
             onAddTiles: (templates, startCell) => selectNewTiles(actions.addTiles(templates, startCell)),
             onPressTile(tile, isSelected) {
                 triggerHaptic('selection');
-                // A bottom sheet would cover the resize handle, so there the first tap only selects.
-                if (isDocked || isSelected) editTile(tile);
+                // On a compact screen the settings would cover the resize handle, so the first tap only selects.
+                if (!isCompact || isSelected) editTile(tile);
                 else setSelectedTileId(tile.id);
             },
             onDrop(tileId, area) {
@@ -71,11 +70,11 @@ export function useEditorInteraction({ draft, actions }, isDocked) {
                 else stepTile(tile, commandName);
             },
         };
-    }, [actions, isDocked]);
+    }, [actions, isCompact]);
 
     useEditorShortcuts((commandName) => {
         if (commandName === 'undo' || commandName === 'redo') actions[commandName]();
-        else if (commandName === 'dismiss') (sheet ? setSheet : setSelectedTileId)(null);
+        else if (commandName === 'deselect') setSelectedTileId(null);
         else if (selectedTile) handlers.onCommand(commandName, selectedTile);
         else return false;
         return true;

@@ -62,6 +62,23 @@ for (const [inputName, createPointer] of Object.entries({ mouse: createMouse, to
             await expect(page.getByRole('dialog')).toBeHidden();
         });
 
+        test('a drag in the color picker sets the tile color', async ({ page, openEditor }) => {
+            const { getSavedTile } = await openEditor(['Floor lamp']);
+            const pointer = await createPointer(page);
+            await getTile(page, 'Floor lamp').click();
+            await page.getByRole('button', { name: 'Edit tile' }).click();
+            await page.getByRole('radio', { name: 'Custom color' }).click();
+            const brightnessPad = page.getByRole('slider', { name: 'Saturation and brightness' });
+            // hover waits until the sheet has stopped moving.
+            await brightnessPad.hover();
+
+            await pointer.press(await getCenter(brightnessPad));
+            await pointer.moveBy(0, CELL_PITCH_PX);
+            await pointer.release();
+
+            await expect.poll(() => getSavedTile(0)).toMatchObject({ colorOverride: '#000000' });
+        });
+
         test('the grid scrolls while a tile is held at its edge', async ({ page, openEditor }) => {
             const clocks = range(1, 14).map((y) => ({ kind: 'clock', x: 2, y, w: 1, h: 1 }));
             const { getSavedTile } = await openEditor(['Floor lamp', ...clocks]);
@@ -116,4 +133,31 @@ test('a move is reverted with the reason when another editor takes the cell', as
 
     await expect(page.getByText('Another tile is already there.')).toBeVisible();
     await expect(getTile(page, 'Floor lamp')).toHaveAccessibleName(/row 1, column 1/);
+});
+
+test('a tile is selected, moved, resized and duplicated by keyboard', async ({ page, openEditor }) => {
+    const { getSavedTile } = await openEditor(['Floor lamp']);
+
+    await getTile(page, 'Floor lamp').focus();
+    for (const key of ['Enter', 'ArrowRight', 'Shift+ArrowDown', 'Control+d']) await page.keyboard.press(key);
+
+    await expect.poll(() => getSavedTile(0)).toMatchObject({ x: 1, y: 0, h: 2 });
+    await expect(getTile(page, 'Floor lamp')).toHaveCount(2);
+});
+
+test('a phone in landscape has room to pick a device and a panel link', async ({
+    page,
+    createPanel,
+    openEditor,
+}) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await createPanel([], { name: 'Attic' });
+    await openEditor([]);
+
+    await page.getByRole('checkbox', { name: /Bedside lamp/ }).click();
+    await page.getByRole('radio', { name: 'More' }).click();
+    await page.getByRole('checkbox', { name: /Attic/ }).click();
+    await page.getByRole('button', { name: 'Add 2 tiles' }).click();
+
+    await expect(getTile(page, 'Attic')).toBeVisible();
 });

@@ -7,6 +7,8 @@ const COMPACT_CELL_SCALE = 0.8;
 // A cell is legible, and at least a touch target, while it meets either minimum.
 const MIN_LEGIBLE_SCALE = 0.75;
 const MIN_LEGIBLE_CELL_PX = 72;
+/** A grid that scrolls sideways anyway gains nothing from cells at the limit of legibility. */
+const SCROLLING_CELL_PX = 100;
 
 function getUnscaledMetrics(panel, availableWidth) {
     const metrics = getGridMetrics(panel, availableWidth);
@@ -24,14 +26,15 @@ export function getCanvasMetrics(panel, availableWidth, isZoomedOut) {
     const gridWidth = panel.columns * (cellWidth + gap) - gap;
     const fittingScale = Math.min(1, availableWidth / Math.floor(gridWidth));
     const legibleScale = Math.min(MIN_LEGIBLE_SCALE, MIN_LEGIBLE_CELL_PX / cellWidth);
-    const scale = isZoomedOut ? fittingScale : Math.max(fittingScale, legibleScale);
+    const canZoom = fittingScale < legibleScale;
+    const scale = canZoom && !isZoomedOut ? Math.min(1, SCROLLING_CELL_PX / cellWidth) : fittingScale;
     return {
         columnCount: panel.columns,
         cellWidth: cellWidth * scale,
         cellHeight: cellHeight * scale,
         gap: gap * scale,
         scale,
-        canZoom: fittingScale < legibleScale,
+        canZoom,
     };
 }
 

@@ -18,7 +18,7 @@ const COMMANDS_BY_SHORTCUT = {
     'control+d': 'duplicate',
     delete: 'remove',
     backspace: 'remove',
-    escape: 'dismiss',
+    escape: 'deselect',
 };
 
 export const TILE_ACCESSIBILITY_ACTIONS = [

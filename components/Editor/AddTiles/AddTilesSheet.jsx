@@ -1,5 +1,6 @@
 import xorWith from 'lodash/xorWith';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
 import { createTemplate, hasSameTarget } from '../../../utils/editor/tileTemplates';
@@ -12,6 +13,8 @@ import DockableSheet from '../DockableSheet';
 import DeviceOptions from './DeviceOptions';
 import MoreOptions from './MoreOptions';
 import SceneOptions from './SceneOptions';
+
+const SHORT_SCREEN_MAX_HEIGHT_PX = 500;
 
 const TABS = [
     { value: 'devices', label: 'Devices', Options: DeviceOptions },
@@ -29,6 +32,7 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
     const [templates, setTemplates] = useState([]);
     // Above a phone's keyboard, the tabs and an idle footer would leave no room for search results.
     const isKeyboardVisible = useIsKeyboardVisible();
+    const isCompact = useWindowDimensions().height <= SHORT_SCREEN_MAX_HEIGHT_PX || isKeyboardVisible;
     const { Options } = TABS.find(({ value }) => value === tab);
     const remainingCount = MAX_TILE_COUNT - draft.tiles.length;
     const isOverLimit = templates.length > remainingCount;
@@ -49,7 +53,7 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
             )}
             <Button
                 label={templates.length > 0 ? `Add ${formatCount(templates.length, 'tile')}` : 'Add tiles'}
-                size="large"
+                size={isCompact ? 'small' : 'large'}
                 disabled={templates.length === 0 || isOverLimit}
                 onPress={() => onAdd(templates)}
             />
@@ -63,7 +67,7 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
             isDocked={isDocked}
             isScrollable={false}
             isTall
-            footer={Options && (templates.length > 0 || !isKeyboardVisible) && footer}
+            footer={Options && (templates.length > 0 || !isCompact) && footer}
             onClose={onClose}
         >
             {!isKeyboardVisible && (

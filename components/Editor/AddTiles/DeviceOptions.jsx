@@ -27,7 +27,7 @@ export default function DeviceOptions({ panel, selection, firstDeviceId }) {
         ? 'Try another name or room.'
         : 'Add devices in the SmartThings app, and they appear here.';
 
-    return (
+    const header = (
         <>
             <SearchField
                 value={searchText}
@@ -55,17 +55,21 @@ export default function DeviceOptions({ panel, selection, firstDeviceId }) {
                     ))}
                 </ScrollView>
             )}
-            <OptionList
-                query={query}
-                items={devices && filterDevices(devices, searchText, selectedRoomName)}
-                emptyState={<EmptyState icon={SearchX} title="No devices found" message={emptyMessage} />}
-                renderRow={(device) => <DeviceOptionRow device={device} selection={selection} />}
-            />
         </>
+    );
+
+    return (
+        <OptionList
+            header={header}
+            query={query}
+            items={devices && filterDevices(devices, searchText, selectedRoomName)}
+            emptyState={<EmptyState icon={SearchX} title="No devices found" message={emptyMessage} />}
+            renderRow={(device) => <DeviceOptionRow device={device} selection={selection} />}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    rooms: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
+    rooms: { marginHorizontal: -SPACING.gutter },
     roomsContent: { gap: 8, paddingHorizontal: SPACING.gutter },
 });

@@ -5,14 +5,14 @@ import OptionRow from './OptionRow';
 import PanelLinkOptions from './PanelLinkOptions';
 
 export default function MoreOptions({ panel, selection }) {
-    return (
+    const header = (
         <>
             <RowGroup>
                 <OptionRow template={createTemplate('clock')} detail="Time and date" selection={selection} />
                 <OptionRow template={createTemplate('spacer')} detail="An empty cell" selection={selection} />
             </RowGroup>
             <SectionLabel>Link to another panel</SectionLabel>
-            <PanelLinkOptions panel={panel} selection={selection} />
         </>
     );
+    return <PanelLinkOptions panel={panel} selection={selection} header={header} />;
 }

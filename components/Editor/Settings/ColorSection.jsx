@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPECTRUM_GRADIENT, TILE_SWATCHES } from '../../../constants/swatches';
 import { COLORS, RADII } from '../../../constants/tokens';
 import ColorPickerSheet from '../../ColorPicker/ColorPickerSheet';
-import Touchable from '../../Touchable';
 import Section from '../../Section';
+import Touchable from '../../Touchable';
 
 function Swatch({ label, isSelected, onPress, children }) {
     return (

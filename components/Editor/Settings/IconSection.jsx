@@ -5,8 +5,8 @@ import { getSuggestedIconIds } from '../../../utils/editor/iconSearch';
 import Button from '../../Button';
 import IconOption from '../../IconPicker/IconOption';
 import IconPicker from '../../IconPicker/IconPicker';
-import Sheet from '../../Sheet';
 import Section from '../../Section';
+import Sheet from '../../Sheet';
 
 const VISIBLE_ICON_COUNT = 6;
 

@@ -5,11 +5,15 @@ import Section from '../../Section';
 import SegmentedControl from '../../SegmentedControl';
 
 const OPTIONS = [
-    { value: 'owner', label: 'Only me', hint: 'People you share this panel with see "Private".' },
+    {
+        value: 'owner',
+        label: 'Only me',
+        hint: 'Paired wall displays and people you share this panel with see "Private".',
+    },
     {
         value: 'members',
         label: 'Members',
-        hint: 'People who can control this panel see it. Viewers see "Private".',
+        hint: 'People and wall displays that can control this panel see it. Viewers see "Private".',
     },
     { value: 'everyone', label: 'Everyone', hint: 'Everyone you share this panel with sees it.' },
 ];
