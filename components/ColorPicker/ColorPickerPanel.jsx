@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { COLORS, RADII } from '../../constants/tokens';
 import { parseHexColor } from '../../utils/hexColor';
 import Field from '../Field';
+import ColorSliders from './ColorSliders';
 
 /**
  * Picks a color by touch or by hex code, starting from `color`.
@@ -29,17 +29,8 @@ export default function ColorPickerPanel({ color: initialColor, onChange }) {
     }
 
     return (
-        <ColorPicker
-            value={color}
-            boundedThumb
-            sliderThickness={44}
-            thumbSize={36}
-            colorAnnouncementFormat="hex"
-            onCompleteJS={({ hex }) => handleChangeText(hex.toUpperCase())}
-            style={styles.picker}
-        >
-            <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
-            <HueSlider accessibilityLabel="Hue" style={styles.slider} />
+        <View style={styles.picker}>
+            <ColorSliders color={color} onChange={handleChangeText} />
             <View style={styles.entry}>
                 <View style={[styles.preview, { backgroundColor: color }]} />
                 <Field
@@ -56,14 +47,12 @@ export default function ColorPickerPanel({ color: initialColor, onChange }) {
                     style={styles.field}
                 />
             </View>
-        </ColorPicker>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     picker: { gap: 16 },
-    panel: { height: 180, borderRadius: RADII.card },
-    slider: { borderRadius: 22 },
     entry: { flexDirection: 'row', gap: 12 },
     preview: {
         width: 54,

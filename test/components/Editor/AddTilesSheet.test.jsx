@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
+import { DeviceEventEmitter } from 'react-native';
 import { failWithNetworkError } from '../../support/fakeApi';
 import { buildStoredTile, LAMP } from '../../support/fakeEditorApi';
 import { enterText, pressControl, renderEditor } from '../../support/renderEditor';
@@ -63,4 +64,16 @@ test('a full panel names the limit', async () => {
     await pressControl(/Floor lamp/, 'checkbox');
     expect(screen.getByText(/A panel holds up to 200 tiles/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Add 1 tile')).toBeDisabled();
+});
+
+test('an open keyboard leaves only the search and its results', async () => {
+    await renderEditor([]);
+    await enterText('Search 3 devices', 'lamp');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 440, height: 300 } }));
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+    expect(screen.getByText('Floor lamp')).toBeOnTheScreen();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(screen.getByRole('radio', { name: 'Scenes' })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createErrorResponse, failWithNetworkError } from '../../support/fakeApi';
@@ -14,7 +15,7 @@ async function dragPointer(start, delta, finalState = State.END) {
     const end = { absoluteX: start.x + delta.x, absoluteY: start.y + delta.y };
     await act(async () => {
         // fireGestureHandler sends no touch events.
-        gesture.handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [touch] });
+        gesture.handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [touch] }, { fail: jest.fn() });
         fireGestureHandler(gesture, [
             { state: State.BEGAN },
             { state: State.ACTIVE },
@@ -42,6 +43,12 @@ test('a drag that the system cancels changes nothing', async () => {
     await renderEditor(TILES);
     await dragPointer({ x: 50, y: 50 }, { x: 120, y: 0 }, State.CANCELLED);
     expect(screen.getByLabelText(/Floor lamp.*column 1/)).toBeOnTheScreen();
+});
+
+test('a hold that activates over a free cell moves no tile', async () => {
+    const { api } = await renderEditor(TILES);
+    await dragPointer({ x: 50, y: 300 }, { x: 120, y: 0 });
+    expect(api.getRequests('PATCH /panels/:id/layout')).toEqual([]);
 });
 
 test('dragging the handle of the selected tile resizes it', async () => {
@@ -109,4 +116,24 @@ test('a member is sent to Panel View', async () => {
     await renderApp('/panels/panel-1/edit', { routes: server.routes });
     expect(await screen.findByText('Downstairs')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add tile' })).toBeNull();
+});
+
+test('Back closes the docked settings and stays in the editor', async () => {
+    jest.spyOn(BackHandler, 'addEventListener');
+    setWindowSize(1280, 800);
+    await renderEditor(TILES);
+    await pressControl(/Floor lamp/);
+    const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByText('Edit tile')).toBeNull();
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+});
+
+test('the list view of an empty panel says what to do', async () => {
+    await renderEditor([]);
+    await pressControl('Close');
+    await pressControl('Show as list');
+    expect(screen.getByText('No tiles yet')).toBeOnTheScreen();
 });

@@ -25,3 +25,8 @@ describe.each([60, 300])('12 columns of %i px on a phone', (tileSizePx) => {
         );
     });
 });
+
+test('a wall panel that scrolls sideways on a phone keeps 100 px cells', () => {
+    const panel = { columns: 8, tileSizePx: 140, spacerPx: 10 };
+    expect(getCanvasMetrics(panel, PHONE_WIDTH_PX, false).cellWidth).toBeCloseTo(100);
+});
