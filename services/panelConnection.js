@@ -58,11 +58,13 @@ export class PanelConnection {
     }
 
     renewDeadline(timeoutMs) {
-        this.deadlineMs = Date.now() + timeoutMs;
+        this.renewedAtMs = Date.now();
+        this.timeoutMs = timeoutMs;
     }
 
     checkDeadline() {
-        if (Date.now() < this.deadlineMs) return;
+        // The absolute value keeps a device clock that is set back from postponing the deadline.
+        if (Math.abs(Date.now() - this.renewedAtMs) < this.timeoutMs) return;
         if (this.pollIntervalId === null) this.onUpdate('connecting', []);
         this.stopStream();
     }
@@ -85,11 +87,12 @@ export class PanelConnection {
     }
 
     async pollSnapshot() {
-        if (this.pollRequest) return;
+        // A request that outlasts POLL_INTERVAL_MS counts as failed, because its body may never end.
+        if (this.pollRequest) this.onUpdate('unreachable', []);
         const request = getPanelSnapshot(this.panelId);
         this.pollRequest = request;
         const [{ value: snapshot, reason: error }] = await Promise.allSettled([request]);
-        // Discard the response if the stream has resumed, because its events are newer.
+        // Discard the response if the stream or a later poll has replaced this request.
         if (this.pollRequest !== request) return;
         this.pollRequest = null;
 

@@ -9,7 +9,8 @@ import { usePanelStore } from './panelStore';
 import { clearSession, onSignOut } from './session';
 
 const BATCH_INTERVAL_MS = 32;
-const CACHE_INTERVAL_MS = 30_000;
+// Limits flash writes on a kiosk. Closing the connection also writes the cache.
+const CACHE_INTERVAL_MS = 300_000;
 // Long enough for the next screen to take over the same stream.
 const RELEASE_DELAY_MS = 1_000;
 

@@ -40,6 +40,28 @@ describe('Panel View connection', () => {
         expect(server.api.getRequests(SNAPSHOT_ROUTE)).toHaveLength(4);
     });
 
+    test('a silent stream is noticed after the device clock is set back', async () => {
+        const server = await renderPanel([buildContactSensor('closed')]);
+        server.snapshot = buildSnapshot([buildContactSensor('open')]);
+        jest.setSystemTime(Date.now() - 3_600_000);
+
+        await advanceTime(40_000);
+        expect(getButton('Patio door, Open')).toBeOnTheScreen();
+    });
+
+    test('a poll that never ends marks the states stale, and the next one replaces it', async () => {
+        const server = await renderPanel([buildContactSensor('closed')]);
+        server.api.setRoutes({ [SNAPSHOT_ROUTE]: () => new Promise(() => {}) });
+        server.stream.isEnabled = false;
+        server.stream.end();
+        await advanceTime(10_500);
+        expect(getButton('Patio door, Closed, last known state')).toBeOnTheScreen();
+
+        server.api.setRoutes({ [SNAPSHOT_ROUTE]: buildSnapshot([buildContactSensor('open')]) });
+        await advanceTime(10_000);
+        expect(getButton('Patio door, Open')).toBeOnTheScreen();
+    });
+
     test('the stream is retried with backoff until it returns, and polling then stops', async () => {
         const server = await renderPanel([buildSwitch()]);
         server.stream.isEnabled = false;
