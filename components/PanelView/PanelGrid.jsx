@@ -16,8 +16,11 @@ import {
 import { isPanelReadOnly } from '../../utils/panelState';
 import LiveTile from './LiveTile';
 
-// The header and the grid's padding. Measuring them would delay the first paint by a layout pass.
-const RESERVED_HEIGHT = 102;
+// Used until the first layout event, so that the first paint does not wait for it.
+const ESTIMATED_HEADER_HEIGHT = 78;
+// Leaves room for the focus ring of the first row.
+const TOP_PADDING = 4;
+const SCROLL_STEP_PX = 64;
 
 /** Mounts only the rows on and near the screen. A FlatList cannot, because tiles span rows. */
 export default function PanelGrid({ palette }) {
@@ -29,7 +32,8 @@ export default function PanelGrid({ palette }) {
     const tiles = usePanelStore((state) => state.tiles);
     const scenesById = usePanelStore((state) => state.scenesById);
     const isReadOnly = usePanelStore(isPanelReadOnly);
-    const [topRowIndex, setTopRowIndex] = useState(0);
+    const [gridTop, setGridTop] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
+    const [scrollOffset, setScrollOffset] = useState(0);
 
     const availableWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
     const widthMetrics = useMemo(() => getGridMetrics(panel, availableWidth), [panel, availableWidth]);
@@ -37,14 +41,15 @@ export default function PanelGrid({ palette }) {
         () => arrangeTiles(tiles, panel.columns, widthMetrics.columnCount),
         [tiles, panel, widthMetrics],
     );
-    const metrics = fitRowHeight(
-        widthMetrics,
-        arrangedTiles,
-        height - insets.top - insets.bottom - RESERVED_HEIGHT,
-        { canStretch: isKioskActive },
-    );
+    const paddingBottom = insets.bottom + SPACING.gutter;
+    const availableHeight = height - gridTop - TOP_PADDING - paddingBottom;
+    const metrics = fitRowHeight(widthMetrics, arrangedTiles, availableHeight, { canStretch: isKioskActive });
+    const gridSize = getGridSize(arrangedTiles, metrics);
 
     const rowHeight = metrics.cellHeight + metrics.gap;
+    // A grid that shrinks under the scroll offset, as in a rotation, may send no scroll event.
+    const visibleOffset = Math.max(0, Math.min(scrollOffset, gridSize.height - availableHeight));
+    const topRowIndex = Math.floor(visibleOffset / rowHeight);
     const screenRowCount = Math.ceil(height / rowHeight);
     // The first paint mounts as little as it can. Scrolling keeps a screen of rows ready on each side.
     const overscanRowCount = topRowIndex === 0 ? 0 : screenRowCount;
@@ -52,19 +57,25 @@ export default function PanelGrid({ palette }) {
         y + h > topRowIndex - rowMargin && y <= topRowIndex + screenRowCount + rowMargin;
     const mountedTiles = arrangedTiles.filter((tile) => isNearScreen(tile, overscanRowCount));
 
+    function handleLayout({ nativeEvent: { layout } }) {
+        // A browser reports an empty layout while another screen covers this one.
+        if (layout.height > 0) setGridTop(layout.y);
+    }
+
     function handleScroll({ nativeEvent }) {
-        setTopRowIndex(Math.max(0, Math.floor(nativeEvent.contentOffset.y / rowHeight)));
+        setScrollOffset(Math.floor(nativeEvent.contentOffset.y / SCROLL_STEP_PX) * SCROLL_STEP_PX);
     }
 
     return (
         <ScrollView
             testID="panelGrid"
+            onLayout={handleLayout}
             onScroll={handleScroll}
             scrollEventThrottle={32}
             showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-            <View style={getGridSize(arrangedTiles, metrics)}>
+            <View style={gridSize}>
                 {mountedTiles.map((tile) => (
                     <LiveTile
                         key={tile.id}
@@ -85,6 +96,5 @@ export default function PanelGrid({ palette }) {
 }
 
 const styles = StyleSheet.create({
-    // The top padding leaves room for the focus ring of the first row.
-    content: { alignItems: 'center', paddingTop: 4 },
+    content: { alignItems: 'center', paddingTop: TOP_PADDING },
 });

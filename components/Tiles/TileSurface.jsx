@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getTileColors } from '../../utils/palette';
 import { hasDial } from '../../utils/tiles/tileLayout';
+import { MEDIA_COLORS } from '../Media/mediaColors';
 import MediaContent from '../Media/MediaContent';
 import ClockContent from './ClockContent';
 import DialContent from './DialContent';
@@ -10,6 +11,13 @@ import TileIcon from './TileIcon';
 
 /** Tile kinds that draw something other than an icon, a label and a state. */
 const CONTENT_BY_KIND = { clock: ClockContent, media: MediaContent };
+
+/** A badge over a picture cannot rely on the theme for its contrast. */
+function getBadgeProps({ kind }, { badgeSize }, colors) {
+    return kind === 'media'
+        ? { size: badgeSize * 1.5, color: MEDIA_COLORS.text, discColor: MEDIA_COLORS.scrim }
+        : { size: badgeSize, color: colors.stateText };
+}
 
 /** The frame that all tiles share. `box` comes from `getTileBox`. */
 export default function TileSurface({ tile, description, palette, box, isOffScreen }) {
@@ -42,11 +50,7 @@ export default function TileSurface({ tile, description, palette, box, isOffScre
             />
             {description.badgeIconId && !isDial && (
                 <View style={[styles.badge, { top: padding * 0.8, right: padding * 0.8 }]}>
-                    <TileIcon
-                        iconId={description.badgeIconId}
-                        size={box.badgeSize}
-                        color={colors.stateText}
-                    />
+                    <TileIcon iconId={description.badgeIconId} {...getBadgeProps(tile, box, colors)} />
                 </View>
             )}
         </View>

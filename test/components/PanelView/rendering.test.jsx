@@ -57,12 +57,19 @@ describe('render counts', () => {
     });
 
     test('only the rows near the screen are mounted', async () => {
-        await renderPanel(buildSensors(200));
+        await renderPanel(buildSensors(60));
         expect(screen.getAllByText(/^Sensor/)).toHaveLength(27);
 
-        fireEvent.scroll(screen.getByTestId('panelGrid'), { nativeEvent: { contentOffset: { y: 7300 } } });
-        expect(screen.getByText('Sensor 199')).toBeOnTheScreen();
+        fireEvent.scroll(screen.getByTestId('panelGrid'), { nativeEvent: { contentOffset: { y: 1700 } } });
+        expect(screen.getByText('Sensor 59')).toBeOnTheScreen();
         expect(screen.queryByText('Sensor 0')).toBeNull();
+    });
+
+    test('a scrolled grid that shrinks without a scroll event still mounts its tiles', async () => {
+        const server = await renderPanel(buildSensors(60));
+        fireEvent.scroll(screen.getByTestId('panelGrid'), { nativeEvent: { contentOffset: { y: 1700 } } });
+        await server.sendEvent('snapshot', buildSnapshot(buildSensors(3)));
+        expect(screen.getAllByText(/^Sensor/)).toHaveLength(3);
     });
 });
 

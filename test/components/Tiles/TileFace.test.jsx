@@ -1,3 +1,4 @@
+import { runInThisContext } from 'node:vm';
 import { act, render, screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import TileFace from '../../../components/Tiles/TileFace';
@@ -18,7 +19,12 @@ function renderClock(now, uses24hourClock) {
 }
 
 describe('a clock tile', () => {
-    afterEach(() => jest.restoreAllMocks());
+    // Jest gives each test file a copy of process.env, and only the original controls the time zone.
+    const processEnvironment = runInThisContext('process.env');
+    const { timeZone: originalTimeZone } = Intl.DateTimeFormat().resolvedOptions();
+    afterEach(() => {
+        processEnvironment.TZ = originalTimeZone;
+    });
 
     test.each([
         [true, '00:04'],
@@ -39,15 +45,12 @@ describe('a clock tile', () => {
     });
 
     test('follows a daylight-saving change', () => {
-        // A test cannot change the process time zone, so the local hour is taken from New York's.
-        jest.spyOn(Date.prototype, 'getHours').mockImplementation(function getNewYorkHours() {
-            return Number(this.toLocaleString('en-GB', { hour: 'numeric', timeZone: 'America/New_York' }));
-        });
+        processEnvironment.TZ = 'America/New_York';
         renderClock(new Date('2027-03-14T06:59:00Z'), true);
-        expect(screen.getByText(/^01:/)).toBeOnTheScreen();
+        expect(screen.getByText('01:59')).toBeOnTheScreen();
 
         act(() => jest.advanceTimersByTime(60_000));
-        expect(screen.getByText(/^03:/)).toBeOnTheScreen();
+        expect(screen.getByText('03:00')).toBeOnTheScreen();
     });
 });
 
