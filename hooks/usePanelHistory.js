@@ -4,6 +4,7 @@ import { getPanelHistory } from '../services/api/history';
 import { trackHistory } from '../stores/historyStore';
 import { usePanelStore } from '../stores/panelStore';
 import { getSeriesTarget } from '../utils/history/series';
+import { isPanelConnected } from '../utils/panelState';
 
 const RETRY_INTERVAL_MS = 60_000;
 
@@ -14,7 +15,7 @@ const RETRY_INTERVAL_MS = 60_000;
 export function usePanelHistory() {
     const panelId = usePanelStore((state) => state.panelId);
     const tiles = usePanelStore((state) => state.tiles);
-    const isConnected = usePanelStore(({ connection }) => connection === 'live' || connection === 'polling');
+    const isConnected = usePanelStore(isPanelConnected);
     const seriesKeys = tiles.flatMap((tile) => getSeriesTarget(tile)?.key ?? []).sort();
 
     const { data: history } = useQuery({

@@ -1,4 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { sendDeviceCommand } from '../services/api/commands';
+import { isPanelConnected } from '../utils/panelState';
 import { getAttributeState } from '../utils/tiles/deviceStates';
 import { addPendingStates, isTransitionalValue } from '../utils/tiles/pendingStates';
 import { usePanelStore } from './panelStore';
@@ -10,8 +12,17 @@ const DEBOUNCE_MS = 800;
 const CONFIRMATION_TIMEOUT_MS = 15_000;
 const MOVEMENT_TIMEOUT_MS = 45_000;
 
-const debounceTimeoutIds = new Map();
+const debouncedCommandsByKey = new Map();
 let lastCommandId = 0;
+
+function getDebounceKey(tile, { command }) {
+    return `${tile.id} ${command}`;
+}
+
+function cancelDebouncedCommand(key) {
+    clearTimeout(debouncedCommandsByKey.get(key)?.timeoutId);
+    debouncedCommandsByKey.delete(key);
+}
 
 function getPendingStates(deviceId) {
     return usePanelStore.getState().pendingStatesByDeviceId[deviceId] ?? [];
@@ -53,6 +64,8 @@ function expireCommand(deviceId, commandId, stateCount) {
     const pendingStates = listCommandStates(deviceId, commandId);
     if (pendingStates.length === 0) return;
     revertCommand(deviceId, commandId);
+    // Without a connection the result is unknown, and "Command failed" could describe an open door.
+    if (!isPanelConnected(usePanelStore.getState())) return;
 
     const device = usePanelStore.getState().devicesById[deviceId];
     const unconfirmedStates = pendingStates.filter(
@@ -70,6 +83,7 @@ export function showCommandError(tile, error) {
 
 /** Sends `command` once. If it fails or the hub never confirms it, the tile returns to its prior state. */
 export async function sendCommand(tile, command) {
+    cancelDebouncedCommand(getDebounceKey(tile, command));
     const commandId = showPendingCommand(tile, command, false);
     const pendingStates = listCommandStates(tile.deviceId, commandId);
     try {
@@ -87,11 +101,14 @@ export async function sendCommand(tile, command) {
 
 /** Draws each value of a stepper at once, and sends only the last one of a quick series. */
 export function sendDebouncedCommand(tile, command) {
-    const key = `${tile.id} ${command.command}`;
+    const key = getDebounceKey(tile, command);
     showPendingCommand(tile, command, true);
-    clearTimeout(debounceTimeoutIds.get(key));
-    debounceTimeoutIds.set(
-        key,
-        setTimeout(() => sendCommand(tile, command), DEBOUNCE_MS),
-    );
+    cancelDebouncedCommand(key);
+    const timeoutId = setTimeout(() => sendCommand(tile, command), DEBOUNCE_MS);
+    debouncedCommandsByKey.set(key, { tile, command, timeoutId });
 }
+
+// Timers stop in the background, so a debounced command would otherwise be sent on resume, hours later.
+focusManager.subscribe(() =>
+    debouncedCommandsByKey.forEach(({ tile, command }) => sendCommand(tile, command)),
+);

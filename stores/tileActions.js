@@ -13,6 +13,8 @@ import { showToast } from './toast';
 
 // The second tap of a double tap can land on the confirm button, so it starts disabled.
 const CONFIRM_DELAY_MS = 500;
+// An unanswered confirmation would otherwise leave the door one tap from opening.
+const CONFIRM_TIMEOUT_MS = 30_000;
 
 export const useDeviceSheetStore = createPromptStore();
 
@@ -24,6 +26,17 @@ function showViewOnlyToast() {
     showToast({ icon: Eye, title: 'View only', message: "You can watch this panel, but can't control it." });
 }
 
+async function confirmCommand(label, actionLabel) {
+    const timeoutId = setTimeout(() => useConfirmationStore.getState().close(false), CONFIRM_TIMEOUT_MS);
+    const isConfirmed = await confirmAction({
+        title: `${actionLabel} ${label}?`,
+        confirmLabel: actionLabel,
+        confirmDelayMs: CONFIRM_DELAY_MS,
+    });
+    clearTimeout(timeoutId);
+    return isConfirmed;
+}
+
 /** Asks for the tile's PIN if it has no current grant, or else for a confirmation if `isSensitive`. */
 export async function authorizeTile(tile, { label, actionLabel, isSensitive = false }) {
     if (tile.pinLength && isViewer()) {
@@ -32,14 +45,7 @@ export async function authorizeTile(tile, { label, actionLabel, isSensitive = fa
     }
     if (tile.pinLength && !hasPinGrant(tile.id))
         return requestPin({ tileId: tile.id, title: label, actionLabel });
-    return (
-        !isSensitive ||
-        confirmAction({
-            title: `${actionLabel} ${label}?`,
-            confirmLabel: actionLabel,
-            confirmDelayMs: CONFIRM_DELAY_MS,
-        })
-    );
+    return !isSensitive || confirmCommand(label, actionLabel);
 }
 
 /** The connection is checked last, because it can drop while a prompt is open. */
@@ -60,10 +66,11 @@ export async function runTileCommand(tile, label, command, { isDebounced = false
         await Promise.allSettled([sendDeviceCommand(tile.deviceId, { tileId: tile.id, ...command })]);
         return;
     }
+    const device = usePanelStore.getState().devicesById[tile.deviceId];
     const options = {
         label,
         actionLabel: getCommandLabel(command),
-        isSensitive: needsConfirmation(tile, command),
+        isSensitive: needsConfirmation(tile, device, command),
     };
     if (!(await authorizeCommand(tile, options))) return;
     if (isDebounced) sendDebouncedCommand(tile, command);

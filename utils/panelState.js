@@ -95,6 +95,10 @@ export function createSnapshot(state) {
     };
 }
 
+export function isPanelConnected({ connection }) {
+    return connection === 'live' || connection === 'polling';
+}
+
 /**
  * Returns why the states may be out of date, or null if they are current.
  * @returns {'offline' | 'unreachable' | 'expired' | 'unauthorized' | 'connecting' | 'hubUnreachable' | null}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { usePanelStore } from '../../stores/panelStore';
+import { usePromptTile } from '../../hooks/usePromptTile';
 import { usePinPromptStore } from '../../stores/pinStore';
 import { closeTilePrompts, useDeviceSheetStore } from '../../stores/tileActions';
 import { createDeferredComponent } from '../createDeferredComponent';
@@ -8,16 +8,11 @@ import MediaViewerHost from '../Media/MediaViewerHost';
 const DeviceSheet = createDeferredComponent('DeviceSheet');
 const PinSheet = createDeferredComponent('PinSheet');
 
-function usePromptTile(prompt) {
-    return usePanelStore((state) => prompt && state.tiles.find(({ id }) => id === prompt.tileId));
-}
-
-/** A sheet follows its tile in the store, so it closes if the tile is removed. */
 export default function PanelSheets() {
     const deviceSheet = useDeviceSheetStore();
     const pinSheet = usePinPromptStore();
-    const detailTile = usePromptTile(deviceSheet.prompt);
-    const pinTile = usePromptTile(pinSheet.prompt);
+    const detailTile = usePromptTile(deviceSheet);
+    const pinTile = usePromptTile(pinSheet, (tile) => tile.pinLength > 0);
 
     useEffect(() => closeTilePrompts, []);
 
@@ -27,7 +22,7 @@ export default function PanelSheets() {
             {detailTile && (
                 <DeviceSheet key={detailTile.deviceId} tile={detailTile} onClose={deviceSheet.close} />
             )}
-            {pinTile?.pinLength > 0 && (
+            {pinTile && (
                 <PinSheet
                     tile={pinTile}
                     title={pinSheet.prompt.title}

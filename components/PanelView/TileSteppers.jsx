@@ -1,9 +1,22 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../../constants/tokens';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { runTileCommand } from '../../stores/tileActions';
 import { getSteppedValue } from '../../utils/tiles/climate';
 import { createCommand } from '../../utils/tiles/deviceStates';
 import { getDialLayout } from '../../utils/tiles/tileLayout';
+
+function StepperButton({ frame, onTap, ...pressableProps }) {
+    const tapHandlers = useTapHandlers(onTap);
+    return (
+        <Pressable
+            role="button"
+            {...tapHandlers}
+            style={({ pressed }) => [styles.stepper, frame, pressed && styles.stepperPressed]}
+            {...pressableProps}
+        />
+    );
+}
 
 /** Touch targets over a dial tile's steppers. Inside the tile's button, a screen reader could not reach them. */
 export default function TileSteppers({ tile, description, box, disabled, style }) {
@@ -22,13 +35,12 @@ export default function TileSteppers({ tile, description, box, disabled, style }
     return (
         <View style={[style, styles.layer]}>
             {getDialLayout(description, box).steppers.map(({ direction, frame }) => (
-                <Pressable
+                <StepperButton
                     key={direction}
-                    role="button"
                     aria-label={`${direction > 0 ? 'Raise' : 'Lower'} ${label}`}
                     disabled={disabled}
-                    onPress={() => stepSetpoint(direction)}
-                    style={({ pressed }) => [styles.stepper, frame, pressed && styles.stepperPressed]}
+                    frame={frame}
+                    onTap={() => stepSetpoint(direction)}
                 />
             ))}
         </View>

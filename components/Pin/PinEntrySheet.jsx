@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Timer from 'lucide-react-native/icons/timer';
 import { useRef, useState } from 'react';
+import { useTimeout } from '../../hooks/useTimeout';
 import { triggerHaptic } from '../../services/haptics';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCountdown } from '../../utils/timeFormat';
@@ -8,6 +9,9 @@ import Button from '../Button';
 import CodeInput from '../CodeInput';
 import EmptyState from '../EmptyState';
 import Sheet from '../Sheet';
+
+// Typed digits are cleared, so that the next person cannot submit them.
+const INPUT_TIMEOUT_MS = 30_000;
 
 /** Passes a PIN to `submitPin`. `actionLabel` names what a correct PIN does, such as "Unlock". */
 export default function PinEntrySheet({
@@ -29,10 +33,16 @@ export default function PinEntrySheet({
     });
     const isComplete = pin.length === pinLength;
 
-    function handleRejection() {
-        triggerHaptic('error');
+    function clearPin() {
         setPin('');
         inputRef.current?.clear();
+    }
+
+    useTimeout(clearPin, pin === '' ? 0 : INPUT_TIMEOUT_MS, pin);
+
+    function handleRejection() {
+        triggerHaptic('error');
+        clearPin();
         inputRef.current?.focus();
     }
 

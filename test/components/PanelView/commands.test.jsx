@@ -1,14 +1,26 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse } from '../../support/fakeApi';
 import {
     buildGarageDoor,
     buildLock,
     buildSwitch,
     buildThermostat,
+    withDevice,
     withTile,
 } from '../../support/panelFixtures';
 import { advanceTime } from '../../support/renderApp';
 import { COMMAND_ROUTE, getButton, pressButton, renderPanel } from '../../support/renderPanel';
+
+/** Presses a button at the first of `xPositions`, moves through the rest, and releases at the last. */
+async function swipeButton(name, xPositions) {
+    const button = getButton(name);
+    const events = xPositions.map((pageX) => ({ nativeEvent: { pageX, pageY: 100 } }));
+    fireEvent(button, 'pressIn', events[0]);
+    events.slice(1, -1).forEach((event) => fireEvent(button, 'pressMove', event));
+    fireEvent.press(button, events.at(-1));
+    await advanceTime(1_000);
+}
 
 describe('a switch tile', () => {
     test('changes at once and names itself in the command', async () => {
@@ -78,13 +90,18 @@ describe('a switch tile', () => {
         expect(server.listCommands()).toEqual([['on']]);
     });
 
-    test('sends nothing when the press moves 30 px', async () => {
-        const server = await renderPanel([buildSwitch('off')]);
-        fireEvent(getButton('Coffee, Off'), 'pressIn', { nativeEvent: { pageX: 50, pageY: 100 } });
-        fireEvent.press(getButton('Coffee, Off'), { nativeEvent: { pageX: 80, pageY: 100 } });
-        await advanceTime(100);
-        expect(server.listCommands()).toEqual([]);
-    });
+    test.each([
+        ['5 px', [50, 55], [['on']]],
+        ['30 px', [50, 80], []],
+        ['30 px and back', [50, 80, 50], []],
+    ])(
+        'after a press that moves %s through x = %j, sends %j',
+        async (_movement, xPositions, expectedCommands) => {
+            const server = await renderPanel([buildSwitch('off')]);
+            await swipeButton('Coffee, Off', xPositions);
+            expect(server.listCommands()).toEqual(expectedCommands);
+        },
+    );
 
     test('sends nothing when a long press is released', async () => {
         const server = await renderPanel([buildSwitch('off')]);
@@ -123,6 +140,37 @@ describe('a lock or door tile', () => {
         expect(server.listCommands()).toEqual([]);
     });
 
+    test('withdraws a confirmation that is unanswered for 30 s', async () => {
+        const server = await renderPanel([buildGarageDoor('closed')]);
+        await pressButton('Garage, Closed');
+        await advanceTime(29_000);
+        expect(screen.getByText('Open Garage?')).toBeOnTheScreen();
+
+        await advanceTime(1_000);
+        expect(screen.queryByText('Open Garage?')).toBeNull();
+        expect(server.listCommands()).toEqual([]);
+    });
+
+    test('asks for a confirmation when the hub reports its opener as a switch', async () => {
+        const server = await renderPanel([
+            withDevice(buildSwitch('off', 'Gate'), { category: 'GarageDoor' }),
+        ]);
+        await pressButton('Gate, Off');
+
+        expect(screen.getByText('Turn on Gate?')).toBeOnTheScreen();
+        expect(server.listCommands()).toEqual([]);
+    });
+
+    test('does not report a failure when the app was in the background and could not see the result', async () => {
+        await renderPanel([buildLock('unlocked')]);
+        await pressButton('Front door, Unlocked');
+        act(() => focusManager.setFocused(false));
+        await advanceTime(45_500);
+
+        expect(screen.queryByText('Command failed')).toBeNull();
+        expect(getButton('Front door, Unlocked, last known state')).toBeOnTheScreen();
+    });
+
     test('stays closed when the connection drops during the confirmation', async () => {
         const server = await renderPanel([buildGarageDoor('closed')]);
         await pressButton('Garage, Closed');
@@ -146,8 +194,28 @@ describe('a lock or door tile', () => {
 });
 
 describe('a thermostat tile', () => {
+    const renderDialTile = () => renderPanel([withTile(buildThermostat(), { w: 2, h: 2 })]);
+
+    test('sends a debounced value before the app is suspended, and not again on resume', async () => {
+        const server = await renderDialTile();
+        await pressButton('Raise Thermostat');
+        act(() => focusManager.setFocused(false));
+        await advanceTime(50);
+        expect(server.listCommands()).toEqual([['setHeatingSetpoint', 21.5]]);
+
+        act(() => focusManager.setFocused(true));
+        await advanceTime(1_000);
+        expect(server.listCommands()).toHaveLength(1);
+    });
+
+    test('ignores a swipe across a stepper', async () => {
+        const server = await renderDialTile();
+        await swipeButton('Raise Thermostat', [50, 80]);
+        expect(server.listCommands()).toEqual([]);
+    });
+
     test('sends one command with the final value for eight taps in 2 s', async () => {
-        const server = await renderPanel([withTile(buildThermostat(), { w: 2, h: 2 })]);
+        const server = await renderDialTile();
         for (let count = 0; count < 8; count += 1) {
             await pressButton('Raise Thermostat');
             await advanceTime(200);

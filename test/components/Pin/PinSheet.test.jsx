@@ -78,6 +78,24 @@ describe('a PIN-protected tile', () => {
         expect(server.listCommands()).toEqual([['on'], ['off']]);
     });
 
+    test('clears a PIN that is typed and left for 30 s', async () => {
+        await renderProtectedTile(buildLock());
+        await pressButton(/^Front door/);
+        fireEvent.changeText(screen.getByLabelText('PIN'), '1234');
+        await advanceTime(30_000);
+
+        expect(screen.getByLabelText('PIN')).toHaveDisplayValue('');
+        expect(getButton('Unlock')).toBeDisabled();
+    });
+
+    test('does not ask again when it is removed during the prompt and then restored', async () => {
+        const server = await renderProtectedTile(buildLock());
+        await pressButton(/^Front door/);
+        await server.sendEvent('snapshot', { ...server.snapshot, tiles: [] });
+        await server.sendEvent('snapshot', server.snapshot);
+        expect(screen.queryByLabelText('PIN')).toBeNull();
+    });
+
     test('asks before its detail sheet opens', async () => {
         await renderProtectedTile(buildLock());
         await pressButton(/^Front door/, 'longPress');
