@@ -14,11 +14,11 @@ import (
 const (
 	blankColumnCount = 6
 	blankTileSizePx  = 160
-	// gridHeightPx is the height below the header of a 1280 x 800 tablet.
-	gridHeightPx = 700
-	// In this range of tile sizes, a phone reflows the panel to two columns.
-	minTileSizePx = 170
-	maxTileSizePx = 220
+	// With defaultTileSizePx a phone shows three columns. A panel of few rows takes the largest size at
+	// which a phone still shows two, so that it covers more of a landscape screen.
+	defaultTileSizePx = 150
+	largeTileSizePx   = 220
+	maxLargeRowCount  = 3
 )
 
 var (
@@ -43,8 +43,10 @@ func arrangeItems(items []item, columnCount int) Layout {
 	positions := fillRectangle(sizes, listWideningOrder(items), columnCount)
 	slices.SortFunc(positions, grid.ComparePositions)
 
-	fillingSizePx := gridHeightPx/countRows(positions) - SpacerPx
-	layout := Layout{ColumnCount: columnCount, TileSizePx: min(max(fillingSizePx, minTileSizePx), maxTileSizePx)}
+	layout := Layout{ColumnCount: columnCount, TileSizePx: defaultTileSizePx}
+	if countRows(positions) <= maxLargeRowCount {
+		layout.TileSizePx = largeTileSizePx
+	}
 	for _, position := range positions {
 		tile := tilesByID[position.ID]
 		tile.ID, tile.X, tile.Y, tile.W, tile.H = position.ID, position.X, position.Y, position.W, position.H

@@ -1,11 +1,38 @@
 package starter
 
 import (
+	"cmp"
 	"slices"
 
 	"tilelight/server/internal/capability"
 	"tilelight/server/internal/device"
 )
+
+// maxUngroupedItemCount is about one screen of tiles, on which an order by kind is easy to scan.
+const maxUngroupedItemCount = 24
+
+// leadingGroups concern the whole location, so they stay at the top of a panel that is grouped by room.
+var leadingGroups = []string{"clock", "thermostat", "lock", "door", "scene"}
+
+// groupByRoom orders a long list of items by room name, with those that have no room last.
+func groupByRoom(items []item) []item {
+	if len(items) <= maxUngroupedItemCount {
+		return items
+	}
+	var leadingItems, roomItems, otherItems []item
+	for _, entry := range items {
+		switch {
+		case slices.Contains(leadingGroups, entry.group):
+			leadingItems = append(leadingItems, entry)
+		case entry.device.RoomName != nil:
+			roomItems = append(roomItems, entry)
+		default:
+			otherItems = append(otherItems, entry)
+		}
+	}
+	slices.SortStableFunc(roomItems, func(a, b item) int { return cmp.Compare(*a.device.RoomName, *b.device.RoomName) })
+	return slices.Concat(leadingItems, roomItems, otherItems)
+}
 
 // selectRoom returns the essential tiles of a room, with its temperature and humidity.
 func selectRoom(devices []device.Record, roomName string) []item {

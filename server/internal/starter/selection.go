@@ -34,6 +34,8 @@ var (
 type item struct {
 	tile  database.Tile
 	group string
+	// device is zero for a clock and a scene.
+	device device.Record
 }
 
 // getGroup returns the control type of a control, and the attribute of any other option.
@@ -59,7 +61,7 @@ func selectOptions(devices []device.Record, isSelected func(device.Record, capab
 			if record.Category == "Hub" || !hasReportedValue(record, option) || !isSelected(record, option) {
 				continue
 			}
-			items = append(items, item{group: getGroup(option), tile: database.Tile{
+			items = append(items, item{group: getGroup(option), device: record, tile: database.Tile{
 				Kind: api.TileKindDevice, DeviceID: &record.ID, Label: getLabel(record, option),
 				Component: &option.Component, Capability: &option.Capability, Attribute: &option.Attribute,
 			}})

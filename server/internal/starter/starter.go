@@ -72,12 +72,13 @@ func (i Inventory) BuildLayout(request Request) Layout {
 	switch request.Template {
 	case api.PanelTemplateWholeHome:
 		items = prependClock(slices.Concat(selectOptions(i.Devices, isEssential), listSceneItems(i.SceneIDs)))
+		items = groupByRoom(limitItemCount(items))
 	case api.PanelTemplateRoom:
 		items = prependClock(selectRoom(i.Devices, request.RoomName))
 	case api.PanelTemplateSecurity:
 		items = prependClock(selectOptions(i.Devices, isSecurityOption))
 	case api.PanelTemplateBatteries:
-		items = selectOptions(i.Devices, isBattery)
+		items = selectBatteries(i.Devices)
 	}
 	return arrangeItems(limitItemCount(items), request.ColumnCount)
 }

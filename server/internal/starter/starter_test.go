@@ -37,7 +37,7 @@ func buildLayout(t require.TestingT, request Request, sources ...hub.Device) Lay
 	for _, source := range sources {
 		description := capability.DescribeDevice(source, "C")
 		record := device.Record{
-			Device:  api.Device{ID: uuid.New(), Label: source.Label, Category: source.Category, RoomName: new("Den")},
+			Device:  api.Device{ID: uuid.New(), Label: source.Label, Category: source.Category, RoomName: new(cmp.Or(source.RoomID, "Den"))},
 			Profile: description.Profile,
 		}
 		for _, state := range description.States {
@@ -66,12 +66,26 @@ func TestTemplatesSelectTheirTiles(t *testing.T) {
 		api.PanelTemplateWholeHome: {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO", "Freezer"},
 		api.PanelTemplateRoom:      {"clock", "lock", "switch", "contact", "contact", "smoke", "Hall alarm CO", "Freezer", "Temperature"},
 		api.PanelTemplateSecurity:  {"clock", "lock", "contact", "smoke", "Hall alarm CO"},
-		api.PanelTemplateBatteries: {"battery", "battery"},
+		api.PanelTemplateBatteries: {"Front door", "Window"},
 	} {
 		layout := buildLayout(t, Request{Template: template, RoomName: "Den"}, smokeAlarm, window, fridge, light, lock)
 
 		assert.ElementsMatch(t, expectedNames, listTileNames(layout), template)
 	}
+}
+
+func TestBatteriesAreOrderedFromLowestToHighest(t *testing.T) {
+	layout := buildLayout(t, Request{Template: api.PanelTemplateBatteries}, lock, window)
+
+	assert.Equal(t, []string{"Window", "Front door"}, listTileNames(layout))
+}
+
+func TestLargeLocationIsOrderedByRoomAfterItsLocks(t *testing.T) {
+	devices := append(slices.Repeat([]hub.Device{light}, maxUngroupedItemCount), hubtest.MoveToRoom("Attic", window), lock)
+
+	layout := buildLayout(t, Request{Template: api.PanelTemplateWholeHome}, devices...)
+
+	assert.Equal(t, []string{"clock", "lock", "contact", "switch"}, listTileNames(layout)[:4])
 }
 
 func TestHubsAndDevicesWithNothingToShowAreOmitted(t *testing.T) {
