@@ -11,7 +11,7 @@ function getNotice({ isConfirming, priceQuery, outcome }, isOnline) {
     if (priceQuery.isLoadingError) {
         return { name: 'priceError', action: { label: 'Try again', onPress: priceQuery.refetch } };
     }
-    return outcome && { name: outcome };
+    return outcome && outcome !== 'active' ? { name: outcome } : null;
 }
 
 export default function PurchaseActions({ checkout, isRenewal }) {
