@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { listShares } from '../services/api/shares';
+import { createLoadedInterval } from '../utils/polling';
 
 // An invitation can be accepted, and a share can end, while the list is open.
 const REFETCH_INTERVAL_MS = 15_000;
@@ -8,6 +9,6 @@ export function useShares(panelId) {
     return useQuery({
         queryKey: ['shares', panelId],
         queryFn: () => listShares(panelId),
-        refetchInterval: REFETCH_INTERVAL_MS,
+        refetchInterval: createLoadedInterval(REFETCH_INTERVAL_MS),
     });
 }

@@ -1,3 +1,4 @@
+import { useCalendars } from 'expo-localization';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -5,6 +6,7 @@ import { memo } from 'react';
 import { TONE_COLORS } from '../../constants/tokens';
 import { useSessionStore } from '../../stores/session';
 import { describeLoggedAction, describeLoggedFailure } from '../../utils/commandLog';
+import { formatClockTime } from '../../utils/timeFormat';
 import { getTintStyle } from '../../utils/tint';
 import AppText from '../AppText';
 import IconDisc from '../IconDisc';
@@ -21,7 +23,9 @@ function CommandLogRow({ commandLog }) {
     const isCurrentUser = useSessionStore((state) => state.user?.id === userId);
     const { Icon, color } = RESULT_APPEARANCES[result];
     const failure = describeLoggedFailure(commandLog);
-    const timeText = new Date(at).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+    const [{ uses24hourClock }] = useCalendars();
+    const { digits, period } = formatClockTime(new Date(at), uses24hourClock);
+    const timeText = `${digits} ${period}`.trim();
     return (
         <ListRow
             accessible

@@ -20,7 +20,7 @@ export default function PairScreen() {
         >
             <FormScrollView>
                 {!panels && <QueryPlaceholder query={panelsQuery} rowHeights={[76, 76, 200]} />}
-                {panels?.length > 0 && <PairingForm initialCode={String(code)} panels={panels} />}
+                {panels?.length > 0 && <PairingForm key={code} initialCode={String(code)} panels={panels} />}
                 {panels?.length === 0 && (
                     <EmptyState
                         icon={LayoutGrid}

@@ -1,8 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { listKiosks } from '../../services/api/kiosks';
+import { createLoadedInterval } from '../../utils/polling';
 
 const POLL_INTERVAL_MS = 3_000;
 
 export function useKiosks() {
-    return useQuery({ queryKey: ['kiosks'], queryFn: listKiosks, refetchInterval: POLL_INTERVAL_MS });
+    return useQuery({
+        queryKey: ['kiosks'],
+        queryFn: listKiosks,
+        refetchInterval: createLoadedInterval(POLL_INTERVAL_MS),
+    });
 }
