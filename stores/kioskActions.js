@@ -1,9 +1,11 @@
 import { cancelKioskExit, getHomePanelId, recordActivity, useKioskStore } from './kioskStore';
 import { reconnectPanel } from './livePanel';
+import { useMediaViewerStore } from './mediaStore';
 import { closeTilePrompts } from './tileActions';
 
 function closePrompts() {
     closeTilePrompts();
+    useMediaViewerStore.getState().close(false);
     cancelKioskExit();
 }
 

@@ -25,15 +25,19 @@ const DEFAULT_CONFIG = {
     adminGranted: false,
 };
 
-export const useKioskStore = create(() => ({
-    config: DEFAULT_CONFIG,
+const INACTIVE_STATE = {
     /** The panel on screen, or null while kiosk mode is off. */
     panelId: null,
     /** @type {'awake' | 'dimmed' | 'waking'} */
     screenState: 'awake',
+    isExitPinRequested: false,
+};
+
+export const useKioskStore = create(() => ({
+    ...INACTIVE_STATE,
+    config: DEFAULT_CONFIG,
     /** Each increment restarts the idle timers. */
     activityCount: 0,
-    isExitPinRequested: false,
 }));
 
 export function useIsKioskActive() {
@@ -60,6 +64,11 @@ export async function updateKioskConfig(changes) {
     }
 }
 
+async function readStoredConfig() {
+    const storedConfig = JSON.parse(await readSecret(KIOSK_STORAGE_KEY));
+    return storedConfig && { ...DEFAULT_CONFIG, ...storedConfig };
+}
+
 /** Loads the stored config and resumes kiosk mode. The session must be restored first. */
 export async function restoreKiosk() {
     if (useSessionStore.getState().token === null) {
@@ -67,14 +76,26 @@ export async function restoreKiosk() {
         return;
     }
     try {
-        const config = { ...DEFAULT_CONFIG, ...JSON.parse(await readSecret(KIOSK_STORAGE_KEY)) };
-        if (config.autoLaunch || config.isPaired) config.entryPanelId ??= config.startPanelId;
-        useKioskStore.setState({ config, panelId: config.entryPanelId && getHomePanelId(config) });
+        const config = (await readStoredConfig()) ?? DEFAULT_CONFIG;
+        const { autoLaunch, isPaired, entryPanelId, startPanelId } = config;
+        useKioskStore.setState({ config, panelId: entryPanelId && getHomePanelId(config) });
+        if ((autoLaunch || isPaired) && startPanelId && !entryPanelId) await startKiosk(startPanelId);
     } catch (error) {
         // The unreadable config may hold an exit PIN, so the account must not open.
         console.warn(`read secret ${KIOSK_STORAGE_KEY}`, error);
         await clearSession();
     }
+}
+
+/** Applies the config that another browser tab stored. With an exit PIN, kiosk mode covers every tab. */
+export async function applyStoredKioskConfig() {
+    const config = await readStoredConfig();
+    // A sign-out removes the config. This tab stays locked until the server rejects its token.
+    if (!config) return;
+    useKioskStore.setState(({ panelId }) => {
+        if (!config.entryPanelId) return { config, ...INACTIVE_STATE };
+        return { config, panelId: panelId ?? (config.exitPin && getHomePanelId(config)) };
+    });
 }
 
 export function recordActivity() {
@@ -89,7 +110,7 @@ export function startKiosk(panelId, configChanges) {
 /** Leaves kiosk mode without checking the exit PIN. */
 export function stopKiosk(configChanges) {
     const { config, panelId } = useKioskStore.getState();
-    useKioskStore.setState({ panelId: null, screenState: 'awake', isExitPinRequested: false });
+    useKioskStore.setState(INACTIVE_STATE);
     updateKioskConfig({ ...configChanges, entryPanelId: null });
     if (!config.isPaired) router.replace(`/panels/${panelId}`);
 }

@@ -17,25 +17,38 @@ async function lowerBrightness() {
         : () => Brightness.setBrightnessAsync(previousBrightness);
 }
 
+function logBrightnessError(error) {
+    console.warn('set the screen brightness', error);
+}
+
 function WakeLock() {
-    useKeepAwake();
+    // Deactivation rejects when Android has already destroyed the activity.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     return null;
 }
 
 /** Applies kiosk mode to the display while mounted. */
 export default function DisplayControl({ hideSystemBars, keepAwake, isDimmed }) {
+    const areBarsHidden = hideSystemBars || isDimmed;
+
     useEffect(() => {
         if (!isDimmed) return undefined;
-        const lowering = lowerBrightness();
+        const lowering = lowerBrightness().catch(logBrightnessError);
         return () => {
-            lowering.then((restoreBrightness) => restoreBrightness());
+            lowering.then((restoreBrightness) => restoreBrightness?.()).catch(logBrightnessError);
         };
     }, [isDimmed]);
 
+    // <NavigationBar hidden> makes its last value the default, so unmounting it would leave the bar hidden.
+    useEffect(() => {
+        if (!areBarsHidden || Platform.OS !== 'android') return undefined;
+        NavigationBar.setHidden(true);
+        return () => NavigationBar.setHidden(false);
+    }, [areBarsHidden]);
+
     return (
         <>
-            <StatusBar style="light" hidden={hideSystemBars || isDimmed} />
-            <NavigationBar hidden={hideSystemBars || isDimmed} />
+            <StatusBar style="light" hidden={areBarsHidden} />
             {keepAwake && <WakeLock />}
         </>
     );

@@ -31,17 +31,20 @@ function holdFullscreen() {
     };
 }
 
-/** The browser releases a wake lock when the page is hidden, and expo-keep-awake does not renew it. */
+async function renewWakeLock(wakeLock) {
+    if (wakeLock?.released === false || document.hidden) return wakeLock;
+    return navigator.wakeLock?.request('screen').catch(() => null);
+}
+
+/** A browser releases the lock of a hidden page, and Safari can refuse one until the user taps. */
 function holdWakeLock() {
-    let request;
-    function requestWakeLock() {
-        if (!document.hidden) request = navigator.wakeLock?.request('screen').catch(() => null);
-    }
-    requestWakeLock();
-    const removeListeners = addDocumentListeners(['visibilitychange'], requestWakeLock);
+    let request = renewWakeLock();
+    const removeListeners = addDocumentListeners(['visibilitychange', 'click'], () => {
+        request = request.then(renewWakeLock);
+    });
     return () => {
         removeListeners();
-        request?.then((wakeLock) => wakeLock?.release());
+        request.then((wakeLock) => wakeLock?.release());
     };
 }
 

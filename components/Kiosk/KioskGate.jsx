@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useKioskAdminSync } from '../../hooks/kiosk/useKioskAdminSync';
+import { useKioskTabSync } from '../../hooks/kiosk/useKioskTabSync';
 import { restoreKiosk, useIsKioskActive, useKioskStore } from '../../stores/kioskStore';
 import { useSessionStore } from '../../stores/session';
 import { createDeferredComponent } from '../createDeferredComponent';
@@ -12,6 +13,7 @@ function RestoredKioskGate({ children }) {
     const isPaired = useKioskStore((state) => state.config.isPaired);
     const isKioskActive = useIsKioskActive();
     useKioskAdminSync();
+    useKioskTabSync();
 
     if (isSignedIn && isKioskActive) return <KioskScreen />;
     if (isSignedIn && isPaired) return <PairedHomeScreen />;

@@ -1,14 +1,26 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Minimize from 'lucide-react-native/icons/minimize';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
-import { requestKioskExit } from '../../stores/kioskStore';
+import { getHomePanelId, requestKioskExit, switchPanel, useKioskStore } from '../../stores/kioskStore';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 
 /** The title row in kiosk mode. `children` come before the exit button. */
 export default function KioskHeader({ title, subtitle, palette = {}, children }) {
+    const panelId = useKioskStore((state) => state.panelId);
+    const homePanelId = useKioskStore((state) => getHomePanelId(state.config));
+    const buttonColors = { color: palette.text, backgroundColor: palette.control };
     return (
         <View style={styles.header}>
+            {panelId !== homePanelId && (
+                <IconButton
+                    icon={ChevronLeft}
+                    label="Back to start panel"
+                    {...buttonColors}
+                    onPress={() => switchPanel(homePanelId)}
+                />
+            )}
             <View style={styles.textBlock}>
                 <AppText
                     role="heading"
@@ -33,8 +45,7 @@ export default function KioskHeader({ title, subtitle, palette = {}, children })
             <IconButton
                 icon={Minimize}
                 label="Exit kiosk mode"
-                color={palette.text}
-                backgroundColor={palette.control}
+                {...buttonColors}
                 onPress={requestKioskExit}
             />
         </View>

@@ -2,7 +2,7 @@ import EmptyState from '../EmptyState';
 import Screen from '../Screen';
 import KioskHeader from './KioskHeader';
 
-/** Takes the place of a panel. Its only control is the exit button. */
+/** Takes the place of a panel. Its only controls are the header's. */
 export default function KioskNotice(emptyStateProps) {
     return (
         <Screen>

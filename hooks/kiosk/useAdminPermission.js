@@ -25,9 +25,13 @@ export function useAdminPermission() {
     }
 
     async function withdrawPermission() {
-        await kioskAdmin.removeAdmin();
-        // Android removes an admin asynchronously, so isAdminActive could still return true here.
-        await updateKioskConfig({ adminGranted: false, screenOffMin: 0 });
+        try {
+            await kioskAdmin.removeAdmin();
+            // Android removes an admin asynchronously, so isAdminActive could still return true here.
+            await updateKioskConfig({ adminGranted: false, screenOffMin: 0 });
+        } catch (error) {
+            showErrorToast(error, "The permission wasn't withdrawn");
+        }
     }
 
     return {

@@ -1,23 +1,35 @@
 import { dimScreen, showHomePanel } from '../../stores/kioskActions';
 import { useKioskConfig, useKioskStore } from '../../stores/kioskStore';
+import { usePanelStore } from '../../stores/panelStore';
+import { useVerificationStore } from '../../stores/verification';
+import { hasActiveAlarm } from '../../utils/kiosk/wakeTriggers';
+import { useIsInForeground } from '../useIsInForeground';
 import { useTimeout } from '../useTimeout';
 
 const MINUTE_MS = 60_000;
-const HOME_PANEL_TIMEOUT_MS = 2 * MINUTE_MS;
+const HOME_PANEL_TIMEOUT_MIN = 2;
+// Long enough to read the emailed code on another device.
+const VERIFICATION_TIMEOUT_MIN = 10;
+
+/** Calls `onIdle` after `minutes` without activity, unless that is 0. */
+function useIdleTimeout(onIdle, minutes) {
+    const activityCount = useKioskStore((state) => state.activityCount);
+    // Android fires overdue timers on resume, which would turn the screen off as soon as it comes on.
+    useTimeout(onIdle, useIsInForeground() ? minutes * MINUTE_MS : 0, activityCount);
+}
 
 export function useIdleTimers(turnScreenOff) {
     const { dimMin, screenOffMin, adminGranted } = useKioskConfig();
-    const activityCount = useKioskStore((state) => state.activityCount);
+    const hasAlarm = usePanelStore((state) => hasActiveAlarm(state.devicesById));
 
-    useTimeout(showHomePanel, HOME_PANEL_TIMEOUT_MS, activityCount);
-    useTimeout(dimScreen, dimMin * MINUTE_MS, activityCount);
-    useTimeout(
-        () => {
-            // JavaScript timers stop while the screen is off, so the home panel's timer may never fire.
-            showHomePanel();
-            turnScreenOff();
-        },
-        adminGranted ? screenOffMin * MINUTE_MS : 0,
-        activityCount,
-    );
+    function handleScreenOff() {
+        // No timer runs while the screen is off, so the home panel's may never fire.
+        showHomePanel();
+        turnScreenOff();
+    }
+
+    useIdleTimeout(showHomePanel, HOME_PANEL_TIMEOUT_MIN);
+    useIdleTimeout(() => useVerificationStore.getState().close(false), VERIFICATION_TIMEOUT_MIN);
+    useIdleTimeout(dimScreen, hasAlarm ? 0 : dimMin);
+    useIdleTimeout(handleScreenOff, adminGranted && !hasAlarm ? screenOffMin : 0);
 }

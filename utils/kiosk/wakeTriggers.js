@@ -2,14 +2,28 @@ import { getAttributeState } from '../tiles/deviceStates';
 import { ENUM_ATTRIBUTES } from '../tiles/enumAttributes';
 
 const WAKE_VALUES_BY_ATTRIBUTE = { motion: 'active', contact: 'open' };
+const UNREACHABLE_HEALTH_VALUES = ['offline', 'removed'];
 
 export function isWakeSensor(device) {
     return device.lastStatus.some(({ attribute }) => attribute in WAKE_VALUES_BY_ATTRIBUTE);
 }
 
-function isWakeState({ attribute, value }, isSelectedSensor) {
-    const isAlarm = ENUM_ATTRIBUTES[attribute]?.states?.[value]?.tone === 'alarm';
-    return isAlarm || (isSelectedSensor && WAKE_VALUES_BY_ATTRIBUTE[attribute] === value);
+function isAlarmState({ attribute, value }) {
+    return ENUM_ATTRIBUTES[attribute]?.states?.[value]?.tone === 'alarm';
+}
+
+/** An unreachable device is ignored, because its last value could keep the screen on indefinitely. */
+export function hasActiveAlarm(devicesById) {
+    return Object.values(devicesById).some(
+        ({ health, lastStatus }) =>
+            !UNREACHABLE_HEALTH_VALUES.includes(health) && lastStatus.some(isAlarmState),
+    );
+}
+
+function isWakeState(state, isSelectedSensor) {
+    return (
+        isAlarmState(state) || (isSelectedSensor && WAKE_VALUES_BY_ATTRIBUTE[state.attribute] === state.value)
+    );
 }
 
 /** Whether an alarm, or a sensor in `wakeDeviceIds`, was triggered between two states of a panel. */

@@ -104,6 +104,15 @@ test('an abandoned PIN sheet closes when the kiosk is idle', async () => {
     expect(screen.queryByText('Enter the PIN to exit')).toBeNull();
 });
 
+test('an abandoned Forgot PIN sheet closes after 10 idle minutes', async () => {
+    await openExitPinSheet();
+    await pressButton('Forgot PIN');
+    await advanceTime(9 * MINUTE_MS);
+    expect(screen.getByText('Email me a code')).toBeOnTheScreen();
+    await advanceTime(MINUTE_MS);
+    expect(screen.queryByText('Email me a code')).toBeNull();
+});
+
 test('the twentieth wrong PIN locks the exit for an hour', async () => {
     await openExitPinSheet({ ...EXIT_PIN, failedAttemptCount: 19 });
     await submitPin('0000');

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useMediaStore } from '../../../stores/mediaStore';
 import { buildContactSensor, buildDeviceTile } from '../../support/panelFixtures';
 import { advanceTime } from '../../support/renderApp';
@@ -78,13 +79,47 @@ test.each([
     expect(isScreenDimmed()).toBe(isDimmed);
 });
 
-test('a panel link stays in kiosk mode, which returns to the start panel when idle', async () => {
-    const link = { tile: { id: 'link', kind: 'panelLink', label: 'Upstairs', targetPanelId: 'panel-2' } };
-    const server = await renderKiosk({ startPanelId: 'panel-1' }, { entries: [link] });
-    await pressButton(/^Upstairs/);
-    expect(isKioskShown()).toBe(true);
-    expect(server.getLastStatus().panelId).toBe('panel-2');
+test('the screen stays awake until an alarm clears', async () => {
+    const server = await renderDimmedKiosk({}, { entries: SENSORS });
+    await server.sendValues('smoke', { smoke: 'detected' });
+    await advanceTime(MINUTE_MS + 1000);
+    expect(isScreenDimmed()).toBe(false);
 
+    await server.sendValues('smoke', { smoke: 'clear' });
+    await advanceTime(MINUTE_MS);
+    expect(isScreenDimmed()).toBe(true);
+});
+
+test('idle timers do not run in the background', async () => {
+    await renderKiosk({ dimMin: 1 });
+    await act(async () => focusManager.setFocused(false));
     await advanceTime(2 * MINUTE_MS);
-    expect(server.getLastStatus().panelId).toBe('panel-1');
+    const wasDimmed = isScreenDimmed();
+    await act(async () => focusManager.setFocused(true));
+    expect(wasDimmed).toBe(false);
+});
+
+describe('after a panel link', () => {
+    let server;
+
+    beforeEach(async () => {
+        const tile = { id: 'link', kind: 'panelLink', label: 'Upstairs', targetPanelId: 'panel-2' };
+        server = await renderKiosk({ startPanelId: 'panel-1' }, { entries: [{ tile }] });
+        await pressButton(/^Upstairs/);
+    });
+
+    test('the target opens in kiosk mode', () => {
+        expect(isKioskShown()).toBe(true);
+        expect(server.getLastStatus().panelId).toBe('panel-2');
+    });
+
+    test('an idle kiosk returns to the start panel', async () => {
+        await advanceTime(2 * MINUTE_MS);
+        expect(server.getLastStatus().panelId).toBe('panel-1');
+    });
+
+    test('the header leads back to the start panel', async () => {
+        await pressButton('Back to start panel');
+        expect(server.getLastStatus().panelId).toBe('panel-1');
+    });
 });

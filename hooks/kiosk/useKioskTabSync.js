@@ -1,0 +1,2 @@
+/** Only a browser runs the app in several tabs. */
+export function useKioskTabSync() {}
