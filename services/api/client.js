@@ -32,13 +32,16 @@ export async function checkResponse(response) {
     throw new ApiError(response.status, body);
 }
 
+/** Buffers the body, because `fetch` resolves on the headers and a connection can fail after them. */
 async function fetchWithTimeout(request) {
     const controller = new AbortController();
     const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-        return await fetch(request, { signal: controller.signal });
+        const response = await fetch(request, { signal: controller.signal });
+        const { status, headers } = response;
+        return new Response((await response.text()) || null, { status, headers });
     } catch (cause) {
-        throw new NetworkError(`${request.method} ${request.url} received no response`, { cause });
+        throw new NetworkError(`${request.method} ${request.url} received no complete response`, { cause });
     } finally {
         clearTimeout(timeoutId);
     }
@@ -53,6 +56,9 @@ async function sendRequest(request) {
         throw new ApiError(401, { code: 'unauthenticated', message: 'the session ended during the request' });
     }
     await checkResponse(response);
+    if (response.headers.get('Content-Type')?.startsWith('text/html')) {
+        throw new NetworkError(`${request.url} returned HTML, as a captive portal does`);
+    }
     return response;
 }
 

@@ -1,7 +1,7 @@
 import { client, setAuthorization } from '../../../services/api/client';
 import { getServerTimeMs } from '../../../services/serverClock';
 import { NetworkError } from '../../../utils/errors';
-import { createErrorResponse, installFakeApi } from '../../support/fakeApi';
+import { createErrorResponse, failWithNetworkError, installFakeApi } from '../../support/fakeApi';
 
 const onRejected = jest.fn();
 
@@ -54,6 +54,20 @@ test('a request with no response times out as a NetworkError', async () => {
     await jest.advanceTimersByTimeAsync(20_000);
 
     expect(await result).toBeInstanceOf(NetworkError);
+});
+
+test('a connection that fails during the body rejects with a NetworkError', async () => {
+    global.fetch = async () => ({ status: 200, text: async () => failWithNetworkError() });
+
+    await expect(client.GET('/me')).rejects.toBeInstanceOf(NetworkError);
+});
+
+test("a captive portal's page rejects with a NetworkError", async () => {
+    const result = sendRequest(
+        () => new Response('<html></html>', { headers: { 'Content-Type': 'text/html' } }),
+    );
+
+    await expect(result).rejects.toBeInstanceOf(NetworkError);
 });
 
 test('X-Server-Time sets the server clock', async () => {
