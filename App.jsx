@@ -1,5 +1,9 @@
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { ServicesContext } from './hooks/useServices';
+
+// Must run before the first render. useAppStartup hides the splash screen.
+SplashScreen.preventAutoHideAsync();
 
 const routeContext = require.context('./app');
 

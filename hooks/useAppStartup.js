@@ -1,10 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { monitorConnectivity } from '../services/connectivity';
-import { restoreSession, useSessionStore } from '../stores/session';
+import { monitorStoredSession, restoreSession, useSessionStore } from '../stores/session';
 import { useAppFonts } from './useAppFonts';
-
-SplashScreen.preventAutoHideAsync();
 
 /** Loads the fonts and the stored session behind the splash screen. Returns whether screens can render. */
 export function useAppStartup() {
@@ -15,6 +13,7 @@ export function useAppStartup() {
     useEffect(() => {
         monitorConnectivity();
         restoreSession();
+        return monitorStoredSession();
     }, []);
 
     useEffect(() => {

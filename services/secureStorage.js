@@ -14,3 +14,8 @@ export function writeSecret(key, value) {
 export function removeSecret(key) {
     return SecureStore.deleteItemAsync(key, OPTIONS);
 }
+
+/** Only this process writes the app's keychain, so there is no external change to report. */
+export function subscribeToSecret() {
+    return () => {};
+}

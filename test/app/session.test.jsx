@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { queryClient } from '../../services/queryClient';
-import { readSecret } from '../../services/secureStorage';
+import { readSecret, writeSecret } from '../../services/secureStorage';
 import { SESSION_STORAGE_KEY } from '../../stores/session';
 import { createErrorResponse, failWithNetworkError } from '../support/fakeApi';
 import { buildLocation, buildPanelSummary } from '../support/fixtures';
@@ -55,6 +55,15 @@ test('a restart without the server shows the cached panels under a banner', asyn
 
     expect(await screen.findByText("Can't reach server")).toBeOnTheScreen();
     expect(screen.getByText('Downstairs')).toBeOnTheScreen();
+});
+
+test('an unreadable stored session starts on Sign in', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await writeSecret(SESSION_STORAGE_KEY, '{');
+
+    await renderApp('/panels', { isSignedIn: false });
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
 test('a 401 returns to Sign in and removes the stored session', async () => {
