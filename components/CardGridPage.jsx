@@ -24,7 +24,7 @@ function renderSectionHeader({ section: { title, trailing } }) {
  * @param {(contentWidth: number) => {columnCount: number, cardHeight: number}} props.getGridLayout
  */
 export default function CardGridPage({ query, header, sections, getGridLayout, renderCard, emptyState }) {
-    const { contentWidth, contentStyle } = useTabPageLayout();
+    const { hasSidebar, contentWidth, contentStyle } = useTabPageLayout();
     const { columnCount, cardHeight } = getGridLayout(contentWidth);
     useRefetchOnFocus(query);
 
@@ -45,7 +45,7 @@ export default function CardGridPage({ query, header, sections, getGridLayout, r
     }
 
     return (
-        <Screen>
+        <Screen hasSidebar={hasSidebar}>
             <SectionList
                 sections={rowSections}
                 renderItem={renderRow}

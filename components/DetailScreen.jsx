@@ -11,7 +11,7 @@ export default function DetailScreen({ actions, maxWidth = MAX_WIDTHS_PX.page, c
     return (
         <View style={styles.container}>
             {hasSidebar && <Sidebar />}
-            <Screen>
+            <Screen hasSidebar={hasSidebar}>
                 <ScreenHeader style={[styles.header, { maxWidth }]} {...headerProps}>
                     {actions}
                 </ScreenHeader>

@@ -4,9 +4,19 @@ import { COLORS } from '../constants/tokens';
 import TopGlow from './TopGlow';
 
 /** The frame of every screen. It leaves out the bottom inset, so that lists scroll under the home bar. */
-export default function Screen({ backgroundColor = COLORS.page, glowColor = COLORS.glow, style, children }) {
+export default function Screen({
+    backgroundColor = COLORS.page,
+    glowColor = COLORS.glow,
+    hasSidebar = false,
+    style,
+    children,
+}) {
     const insets = useSafeAreaInsets();
-    const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+    const padding = {
+        paddingTop: insets.top,
+        paddingLeft: hasSidebar ? 0 : insets.left,
+        paddingRight: insets.right,
+    };
     return (
         <View role="main" style={[styles.screen, padding, { backgroundColor }, style]}>
             <TopGlow color={glowColor} />

@@ -16,7 +16,7 @@ const DIALOG_TRAVEL_PX = 24;
  * `revealsScreen` keeps the screen behind it visible, for a live preview.
  */
 export default function Sheet({ isTall = false, revealsScreen = false, onClose, ...contentProps }) {
-    const { height, isWide } = useFormFactor();
+    const { height, isWide, isShort } = useFormFactor();
     const insets = useSafeAreaInsets();
     const { progress, dragOffset, dragGesture, dismiss } = useSheetTransition(onClose);
     const travelPx = isWide ? DIALOG_TRAVEL_PX : height;
@@ -32,7 +32,14 @@ export default function Sheet({ isTall = false, revealsScreen = false, onClose, 
             <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
                 <Backdrop onPress={dismiss} />
             </Animated.View>
-            <View style={[styles.container, isWide && styles.containerWide, { marginTop: insets.top }]}>
+            <View
+                style={[
+                    styles.container,
+                    isWide && styles.containerWide,
+                    isWide && isShort && styles.containerShort,
+                    { marginTop: insets.top },
+                ]}
+            >
                 <Animated.View
                     role="dialog"
                     aria-modal
@@ -64,6 +71,7 @@ export default function Sheet({ isTall = false, revealsScreen = false, onClose, 
 const styles = StyleSheet.create({
     container: { flex: 1, justifyContent: 'flex-end', paddingTop: 24, pointerEvents: 'box-none' },
     containerWide: { alignItems: 'center', justifyContent: 'center', paddingBottom: 24 },
+    containerShort: { paddingTop: 8, paddingBottom: 8 },
     frame: {
         flexShrink: 1,
         width: '100%',

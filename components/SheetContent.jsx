@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/tokens';
+import { useFormFactor } from '../hooks/useFormFactor';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** A sheet's header, body and footer without its frame, so that a wide screen can dock them. */
 export default function SheetContent({ title, subtitle, footer, isScrollable = true, onClose, children }) {
+    // Above the keyboard of a phone in landscape, a fixed footer would leave no height for the body.
+    const isFooterInBody = useFormFactor().isShort && isScrollable;
     return (
         <>
             <View style={styles.header}>
@@ -24,11 +27,12 @@ export default function SheetContent({ title, subtitle, footer, isScrollable = t
                     contentContainerStyle={styles.body}
                 >
                     {children}
+                    {isFooterInBody && footer}
                 </ScrollView>
             ) : (
                 <View style={[styles.body, styles.bodyFixed]}>{children}</View>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && !isFooterInBody && <View style={styles.footer}>{footer}</View>}
         </>
     );
 }

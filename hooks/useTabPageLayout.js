@@ -11,6 +11,7 @@ export function useTabPageLayout() {
     const gutterPx = isWide ? WIDE_GUTTER_PX : SPACING.gutter;
     const pageWidth = width - insets.left - insets.right - (hasSidebar ? SIDEBAR_WIDTH_PX : 0);
     return {
+        hasSidebar,
         contentWidth: Math.min(pageWidth, MAX_WIDTHS_PX.widePage) - 2 * gutterPx,
         contentStyle: {
             flexGrow: 1,

@@ -7,10 +7,9 @@ import { useReconnectLocation } from '../../hooks/useReconnectLocation';
 import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../AppText';
 import Button from '../Button';
-import CheckMark from '../CheckMark';
+import CheckRow from '../CheckRow';
 import EmptyState from '../EmptyState';
 import ErrorText from '../ErrorText';
-import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 import ConsentButton from './ConsentButton';
 import ConsentFailure from './ConsentFailure';
@@ -61,15 +60,14 @@ export default function HubLocationPicker({ grant }) {
             </AppText>
             <RowGroup role="radiogroup" aria-label="SmartThings locations">
                 {options.map((option) => (
-                    <ListRow
+                    <CheckRow
                         key={option.hubLocationId}
                         role="radio"
-                        aria-checked={option === selectedOption}
+                        isChecked={option === selectedOption}
                         disabled={option.isDisabled}
                         leading={<LocationIcon size={40} />}
                         title={option.name}
                         subtitle={option.caption}
-                        trailing={!option.isDisabled && <CheckMark isChecked={option === selectedOption} />}
                         onPress={() => setSelectedId(option.hubLocationId)}
                     />
                 ))}

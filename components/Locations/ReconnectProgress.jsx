@@ -21,5 +21,6 @@ export default function ReconnectProgress({ grant: { id, locationId } }) {
         );
     }
     if (isTransientError(error)) return <ErrorState error={error} onRetry={() => mutate(locationId)} />;
-    return <ConsentFailure reason={error.code} locationId={locationId} />;
+    const reason = error.code === 'consentExpired' ? 'expired' : error.code;
+    return <ConsentFailure reason={reason} locationId={locationId} />;
 }

@@ -14,9 +14,7 @@ function OverlayLayer({ overlay, isTop }) {
             onAccessibilityEscape={overlay.onDismiss}
             style={styles.layer}
         >
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                {overlay.content}
-            </KeyboardAvoidingView>
+            {overlay.content}
         </View>
     );
 }
@@ -33,14 +31,21 @@ export default function OverlayHost({ children }) {
             <View collapsable={false} aria-hidden={isCovered} inert={isCovered} style={styles.fill}>
                 {children}
             </View>
-            {overlays.map((overlay) => (
-                <OverlayLayer key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
-            ))}
+            {/* Always mounted: an instance that mounts under an open keyboard receives no event for it. */}
+            <KeyboardAvoidingView testID="overlay-host" behavior="padding" style={styles.host}>
+                <View style={styles.layers}>
+                    {overlays.map((overlay) => (
+                        <OverlayLayer key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
+                    ))}
+                </View>
+            </KeyboardAvoidingView>
         </>
     );
 }
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+    layers: { flex: 1, pointerEvents: 'box-none' },
     layer: { position: 'absolute', inset: 0 },
 });

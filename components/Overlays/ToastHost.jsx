@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
     COLORS,
@@ -58,10 +58,11 @@ export default function ToastHost() {
     const toast = useToastStore((state) => state.toast);
     const hasOverlay = useOverlayStore((state) => state.overlays.length > 0);
     const insets = useSafeAreaInsets();
-    // A sheet and its keyboard occupy the bottom of the screen.
-    const position = hasOverlay
-        ? { top: insets.top + SPACING.gap }
-        : { bottom: insets.bottom + TAB_BAR_CLEARANCE_PX };
+    // A sheet or the keyboard occupies the bottom of the screen.
+    const position =
+        hasOverlay || Keyboard.isVisible()
+            ? { top: insets.top + SPACING.gap }
+            : { bottom: insets.bottom + TAB_BAR_CLEARANCE_PX };
     return (
         <View role="status" style={[styles.host, position]}>
             {toast && <Toast key={toast.id} toast={toast} />}

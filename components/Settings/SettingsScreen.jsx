@@ -10,11 +10,11 @@ import AccountActions from './AccountActions';
 import AccountSection from './AccountSection';
 
 export default function SettingsScreen() {
-    const { contentStyle } = useTabPageLayout();
+    const { hasSidebar, contentStyle } = useTabPageLayout();
     const { isWide } = useFormFactor();
     const columnStyle = [styles.stack, isWide && styles.column];
     return (
-        <Screen>
+        <Screen hasSidebar={hasSidebar}>
             <ScrollView contentContainerStyle={[contentStyle, styles.stack]}>
                 <PageHeader overline="Tilelight" title="Settings" />
                 <View style={[styles.stack, isWide && styles.columns]}>

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import AppText from '../../components/AppText';
 import Sheet from '../../components/Sheet';
@@ -86,6 +86,18 @@ test('a short drag on the handle leaves the sheet open', async () => {
     await dragSheet(40);
 
     expect(screen.getByText('Sheet title')).toBeOnTheScreen();
+});
+
+test('an overlay that opens while the keyboard is visible stays above it', async () => {
+    const host = screen.getByTestId('overlay-host');
+    const showEventName = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
+    fireEvent(host, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 844 } } });
+    await act(async () => DeviceEventEmitter.emit(showEventName, { endCoordinates: { screenY: 544 } }));
+
+    openConfirmation();
+
+    expect(within(host).getByText('Delete it?')).toBeOnTheScreen();
+    expect(host).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('a toast disappears after its duration', async () => {
