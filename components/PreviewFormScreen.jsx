@@ -1,28 +1,50 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTHS_PX, SPACING } from '../constants/tokens';
 import { useFormFactor } from '../hooks/useFormFactor';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import DetailScreen from './DetailScreen';
-import FormScrollView from './FormScrollView';
 
-/** A form (`children`) below its live `preview`, or beside it in landscape. */
+const PINNED_PREVIEW_MIN_HEIGHT_PX = 640;
+
+/**
+ * A form (`children`) that scrolls below its live `preview`, or beside it in landscape. The preview
+ * scrolls with the form only where the screen is too short for both.
+ */
 export default function PreviewFormScreen({ preview, children, ...screenProps }) {
-    const { hasSidebar: isSideBySide } = useFormFactor();
+    const { height, isWide, hasSidebar: isSideBySide } = useFormFactor();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
     const maxWidth = isSideBySide ? MAX_WIDTHS_PX.widePage : MAX_WIDTHS_PX.page;
+    const isPinned = isSideBySide || height >= PINNED_PREVIEW_MIN_HEIGHT_PX;
+
     return (
         <DetailScreen maxWidth={maxWidth} {...screenProps}>
-            <FormScrollView maxWidth={maxWidth}>
-                <View style={[styles.stack, isSideBySide && styles.columns]}>
-                    <View style={isSideBySide && styles.previewColumn}>{preview}</View>
-                    <View style={[styles.stack, isSideBySide && styles.formColumn]}>{children}</View>
-                </View>
-            </FormScrollView>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.body, isSideBySide && styles.columns, { maxWidth }]}
+            >
+                {isPinned && (isWide || !isKeyboardVisible) && (
+                    <View style={isSideBySide ? styles.previewColumn : styles.previewRow}>{preview}</View>
+                )}
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    style={styles.form}
+                    contentContainerStyle={[styles.fields, { paddingBottom }]}
+                >
+                    {!isPinned && preview}
+                    {children}
+                </ScrollView>
+            </KeyboardAvoidingView>
         </DetailScreen>
     );
 }
 
 const styles = StyleSheet.create({
-    stack: { gap: SPACING.gutter },
-    columns: { flexDirection: 'row', gap: 28 },
-    previewColumn: { flex: 3 },
-    formColumn: { flex: 2 },
+    body: { flex: 1, alignSelf: 'center', width: '100%' },
+    columns: { flexDirection: 'row' },
+    previewRow: { paddingHorizontal: SPACING.gutter, paddingBottom: 14 },
+    previewColumn: { width: '56%', paddingLeft: SPACING.gutter, paddingRight: 8 },
+    form: { flex: 1 },
+    fields: { flexGrow: 1, gap: SPACING.gutter, paddingTop: 6, paddingHorizontal: SPACING.gutter },
 });

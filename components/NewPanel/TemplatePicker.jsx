@@ -16,7 +16,7 @@ import Section from '../Section';
 const TEMPLATE_ROWS = {
     wholeHome: { icon: House, title: 'Whole home', subtitle: 'Everything at a glance' },
     room: { icon: Sofa, title: 'One room', subtitle: 'Just the devices nearby' },
-    security: { icon: ShieldCheck, title: 'Security', subtitle: 'Doors, locks and alarms' },
+    security: { icon: ShieldCheck, title: 'Security', subtitle: 'Doors, locks, alarms' },
     batteries: { icon: BatteryMedium, title: 'Batteries', subtitle: "See what's running low" },
     blank: { icon: SquareDashed, title: 'Blank', subtitle: 'Add your own tiles' },
 };

@@ -1,19 +1,27 @@
+import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import { useState } from 'react';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { reorderPanels } from '../../services/api/panels';
+import { confirmDiscard } from '../../stores/confirmation';
 import Button from '../Button';
 import Sheet from '../Sheet';
 import PanelOrderRow from './PanelOrderRow';
 
 export default function PanelOrderSheet({ locationName, panels, onClose }) {
     const [orderedPanels, setOrderedPanels] = useState(panels);
+    const orderedPanelIds = map(orderedPanels, 'id');
     const save = useServerMutation({
-        mutationFn: () => reorderPanels(orderedPanels.map(({ id }) => id)),
+        mutationFn: () => reorderPanels(orderedPanelIds),
         failureTitle: "Couldn't save the order",
         onSuccess: () => onClose(),
     });
     const movePanel = ({ from, to }) => setOrderedPanels((current) => reorderItems(current, from, to));
+
+    async function handleClose() {
+        if (isEqual(orderedPanelIds, map(panels, 'id')) || (await confirmDiscard())) onClose();
+    }
 
     function renderRow({ item, index }) {
         return (
@@ -31,7 +39,7 @@ export default function PanelOrderSheet({ locationName, panels, onClose }) {
             title="Reorder panels"
             subtitle={locationName}
             isScrollable={false}
-            onClose={onClose}
+            onClose={handleClose}
             footer={<Button label="Save order" isLoading={save.isPending} onPress={save.mutate} />}
         >
             <ReorderableList

@@ -3,7 +3,9 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { COLORS, FONTS, RADII, TOUCH_TARGET_PX } from '../../constants/tokens';
 import { useFormFactor } from '../../hooks/useFormFactor';
+import { parseHexColor } from '../../utils/hexColor';
 import ColorPickerPanel from '../ColorPicker/ColorPickerPanel';
+import ColorSliders from '../ColorPicker/ColorSliders';
 import ErrorText from '../ErrorText';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
@@ -20,10 +22,10 @@ export default function ColorRow({ control, name, label, color }) {
 
     // A dialog would cover the live preview, so a wide screen expands the row instead.
     const isExpanded = useFormFactor().isWide && isPickerOpen;
-    const picker = <ColorPickerPanel color={color} onChange={onChange} />;
 
     function handleBlur() {
         setIsFocused(false);
+        onChange(parseHexColor(value) ?? value);
         onBlur();
     }
 
@@ -59,10 +61,10 @@ export default function ColorRow({ control, name, label, color }) {
         <View style={(error || isExpanded) && styles.rowExpanded}>
             <ListRow title={label} trailing={controls} style={styles.row} />
             <ErrorText>{error?.message}</ErrorText>
-            {isExpanded && picker}
+            {isExpanded && <ColorSliders color={color} onChange={onChange} />}
             {isPickerOpen && !isExpanded && (
                 <Sheet title={label} revealsScreen onClose={() => setIsPickerOpen(false)}>
-                    {picker}
+                    <ColorPickerPanel color={color} onChange={onChange} />
                 </Sheet>
             )}
         </View>

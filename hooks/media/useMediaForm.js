@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import isEqual from 'lodash/isEqual';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { createMediaSource } from '../../services/api/media';
@@ -83,6 +84,7 @@ export function useMediaForm(source, onSaved) {
         control,
         values,
         errors: formState.errors,
+        isDirty: !isEqual(values, toFormValues(source)),
         isSubmitting: formState.isSubmitting,
         probe,
         upload,

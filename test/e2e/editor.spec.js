@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { expect, test as baseTest } from './support/fixtures';
-import { createMouse, createTouchscreen } from './support/pointers';
+import { createMouse, createTouchscreen, getCenter } from './support/pointers';
 
 const test = baseTest.extend({
     openEditor: ({ page, user, createPanel }, provide) =>
@@ -19,11 +19,6 @@ const CELL_PITCH_PX = 120;
 
 function getTile(page, label) {
     return page.getByRole('button', { name: new RegExp(`^${label},`) });
-}
-
-async function getCenter(locator) {
-    const { x, y, width, height } = await locator.boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
 }
 
 test('two tiles added for one device show its temperature and its battery', async ({ page, openEditor }) => {
@@ -69,8 +64,6 @@ for (const [inputName, createPointer] of Object.entries({ mouse: createMouse, to
             await page.getByRole('button', { name: 'Edit tile' }).click();
             await page.getByRole('radio', { name: 'Custom color' }).click();
             const brightnessPad = page.getByRole('slider', { name: 'Saturation and brightness' });
-            // hover waits until the sheet has stopped moving.
-            await brightnessPad.hover();
 
             await pointer.press(await getCenter(brightnessPad));
             await pointer.moveBy(0, CELL_PITCH_PX);

@@ -47,3 +47,13 @@ test("changing a theme's tile color updates both open panels that use it", async
 
     await expect.poll(getDominantChannels).toEqual(['g', 'g']);
 });
+
+test('the preview stays in view at the end of the form', async ({ page, createPanel }) => {
+    await createPanel([], { name: 'Attic' });
+    await page.setViewportSize({ width: 360, height: 740 });
+    await page.goto('/themes/new');
+
+    await page.getByRole('checkbox', { name: 'Attic' }).click();
+
+    await expect(page.getByRole('img', { name: 'Theme preview' })).toBeInViewport({ ratio: 0.99 });
+});

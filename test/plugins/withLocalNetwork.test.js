@@ -1,20 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { introspectConfig } from '../support/introspectConfig';
 
-let infoPlist;
-let manifest;
-
-beforeAll(() => {
-    const output = execFileSync(
-        process.execPath,
-        [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-        {
-            env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-        },
-    );
-    const { android, ios } = JSON.parse(output)._internal.modResults;
-    ({ infoPlist } = ios);
-    ({ manifest } = android.manifest);
-});
+const { infoPlist, manifest } = introspectConfig();
 
 test('the main Android manifest allows HTTP, so release builds do too', () => {
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');

@@ -2,7 +2,7 @@ import xorWith from 'lodash/xorWith';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
-import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { createTemplate, hasSameTarget } from '../../../utils/editor/tileTemplates';
 import { formatCount } from '../../../utils/text';
 import Banner from '../../Banner';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useMediaSource } from '../../../hooks/media/useMediaSource';
+import { confirmDiscard } from '../../../stores/confirmation';
 import { isLiveSource } from '../../../utils/media/mediaSource';
 import { joinStateText } from '../../../utils/tiles/describeTile';
 import { formatCountdown } from '../../../utils/timeFormat';
@@ -19,8 +20,13 @@ function formatSummary(source) {
 /** The row of a media tile's settings that opens the Media Tile Form. `onChange` receives `{mediaId}`. */
 export default function MediaSourceRow({ tile, onChange }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [isDirty, setIsDirty] = useState(false);
     const source = useMediaSource(tile.mediaId);
     const isLoaded = Boolean(source) && !source.isUrlOmitted;
+
+    async function handleClose() {
+        if (!isDirty || (await confirmDiscard())) setIsSheetOpen(false);
+    }
 
     function handleSaved(changes) {
         setIsSheetOpen(false);
@@ -37,8 +43,8 @@ export default function MediaSourceRow({ tile, onChange }) {
                 onPress={() => setIsSheetOpen(true)}
             />
             {isSheetOpen && isLoaded && (
-                <Sheet title="Edit picture" isScrollable={false} isTall onClose={() => setIsSheetOpen(false)}>
-                    <MediaTileForm source={source} onSaved={handleSaved} />
+                <Sheet title="Edit picture" isScrollable={false} isTall onClose={handleClose}>
+                    <MediaTileForm source={source} onSaved={handleSaved} onDirtyChange={setIsDirty} />
                 </Sheet>
             )}
         </>

@@ -1,5 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/tokens';
 import { useMediaForm } from '../../../hooks/media/useMediaForm';
@@ -25,10 +26,14 @@ const FITS = [
 ];
 
 /** Adds a media tile, or edits `source`. `onSaved` receives the tile's fields: `{mediaId, label?}`. */
-export default function MediaTileForm({ source, onSaved }) {
+export default function MediaTileForm({ source, onSaved, onDirtyChange }) {
     const form = useMediaForm(source, onSaved);
-    const { control, values, errors, changeValue } = form;
+    const { control, values, errors, isDirty, changeValue } = form;
     const isUrl = values.sourceKind === 'url';
+
+    useEffect(() => {
+        onDirtyChange?.(isDirty);
+    }, [isDirty, onDirtyChange]);
 
     return (
         <View style={styles.form}>

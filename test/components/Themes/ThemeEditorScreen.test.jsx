@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { failWithNetworkError } from '../../support/fakeApi';
 import { buildPanelSummary, BUILT_IN_THEME } from '../../support/fixtures';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
@@ -131,4 +131,13 @@ test('deleting a theme says what happens to its panels', async () => {
     await pressButton('Delete theme');
 
     expect(api.getRequests('DELETE /themes/theme-own')).toHaveLength(1);
+});
+
+test('leaving a hex field writes its color in full', async () => {
+    await openFromThemes(/^Dusk/);
+    await enterText('Alert hex code', 'f00');
+
+    await act(async () => fireEvent(screen.getByLabelText('Alert hex code'), 'blur'));
+
+    expect(screen.getByLabelText('Alert hex code')).toHaveDisplayValue('#FF0000');
 });

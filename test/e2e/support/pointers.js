@@ -39,3 +39,10 @@ export async function createTouchscreen(page) {
         release: () => sendTouch('touchEnd', []),
     });
 }
+
+/** Resolves to the center of `locator` once it is on screen and has stopped moving. */
+export async function getCenter(locator) {
+    await locator.hover({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+}
