@@ -133,11 +133,30 @@ describe('a URL', () => {
     });
 });
 
-test('giving a shared tile a URL with a secret saves a new source for the owner only', async () => {
-    const { server, listSaved } = await renderMediaEditor();
+async function openSavedSource() {
+    const editor = await renderMediaEditor();
     act(() => addCreatedSource(SNAPSHOT_SOURCE));
     await openTileSettings(/^Gate/);
     await pressControl(/^Picture/);
+    return editor;
+}
+
+test('an unchanged source closes without a question', async () => {
+    await openSavedSource();
+    await pressControl('Close');
+    expect(screen.getByText('Edit tile')).toBeOnTheScreen();
+});
+
+test('an edited source asks before closing, and keeps the typed URL', async () => {
+    await openSavedSource();
+    await enterText(URL_LABEL, SECRET_URL);
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText(URL_LABEL)).toHaveDisplayValue(SECRET_URL);
+});
+
+test('giving a shared tile a URL with a secret saves a new source for the owner only', async () => {
+    const { server, listSaved } = await openSavedSource();
     await enterText(URL_LABEL, SECRET_URL);
     await pressControl('Save');
 

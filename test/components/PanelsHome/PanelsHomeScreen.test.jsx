@@ -119,6 +119,16 @@ test("reordering saves the order of that location's panels", async () => {
     ]);
 });
 
+test('closing an unsaved order asks first', async () => {
+    await renderPanelsHome();
+    await chooseAction('Downstairs', 'Reorder panels');
+
+    await pressButton('Move Bedside up');
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('leaving a shared panel revokes its share', async () => {
     const api = await renderPanelsHome({ 'DELETE /shares/:id': null });
     await chooseAction('Lake cabin', 'Leave');
