@@ -6,11 +6,18 @@ const MAX_CELL_SCALE = 1.5;
 const MIN_ROW_SCALE = 0.8;
 const MAX_ROW_SCALE = 1.4;
 
-/** Cells flex around `tileSizePx` to fill `availableWidth`. Below the smallest scale, columns are removed. */
+/**
+ * Cells flex around `tileSizePx` to fill `availableWidth`. If `columns` do not fit at the smallest scale, the
+ * grid reflows anyway, so it takes the column count whose cells are closest below `tileSizePx`.
+ */
 export function getGridMetrics({ columns, tileSizePx, spacerPx: gap }, availableWidth) {
     const minCellWidth = Math.max(MIN_CELL_SIZE, tileSizePx * MIN_CELL_SCALE);
     const maxColumnCount = Math.floor((availableWidth + gap) / (minCellWidth + gap));
-    const columnCount = Math.max(1, Math.min(columns, maxColumnCount));
+    const reflowColumnCount = Math.min(
+        maxColumnCount,
+        Math.ceil((availableWidth + gap) / (tileSizePx + gap)),
+    );
+    const columnCount = columns <= maxColumnCount ? columns : Math.max(1, reflowColumnCount);
     const fillingWidth = (availableWidth + gap) / columnCount - gap;
     const cellWidth = Math.min(fillingWidth, tileSizePx * MAX_CELL_SCALE);
     return { columnCount, cellWidth, cellHeight: Math.round(Math.min(cellWidth, tileSizePx)), gap };

@@ -94,6 +94,7 @@ describe('grid layout', () => {
 
     test.each([
         [1240, 8],
+        [780, 6],
         [350, 3],
     ])('an 8-column panel in %i px has %i columns', (width, expectedCount) => {
         expect(getGridMetrics({ columns: 8, tileSizePx: 140, spacerPx: 10 }, width).columnCount).toBe(
