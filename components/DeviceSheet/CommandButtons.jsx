@@ -18,18 +18,25 @@ function listCommandNames(tile, values) {
     return commandNames.filter((command) => findCommandSpec(tile, command));
 }
 
-export default function CommandButtons({ tile, values, onCommand }) {
+/** "Close" alone reads as dismissing the sheet. A shade's three buttons have no room for the noun. */
+function getLabelProps({ controlType }, command) {
+    const label = getCommandLabel({ command });
+    if (command !== 'open' && command !== 'close') return { label };
+    const fullLabel = `${label} ${controlType}`;
+    return controlType === 'shade' ? { label, 'aria-label': fullLabel } : { label: fullLabel };
+}
+
+export default function CommandButtons({ tile, description, values, onCommand }) {
+    const securingCommand = description.tone === 'alert' && description.tapCommandName;
     return (
         <View style={styles.row}>
             {listCommandNames(tile, values).map((command, index) => (
                 <Button
                     // The power button keeps the focus when its command flips.
                     key={index}
-                    variant="secondary"
+                    variant={command === securingCommand ? 'primary' : 'secondary'}
                     icon={ICONS[command]}
-                    label={getCommandLabel({ command })}
-                    // "Close" alone is the name of the sheet's own button.
-                    {...(command === 'close' && { 'aria-label': `Close ${tile.controlType}` })}
+                    {...getLabelProps(tile, command)}
                     onPress={() => onCommand(command)}
                     style={styles.button}
                 />

@@ -5,27 +5,30 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLORS, DURATIONS_MS, RADII } from '../../constants/tokens';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { mixColors } from '../../utils/color';
 import { getGradientStyle } from '../Tiles/getGradientStyle';
 import { getAdjustableProps } from './getAdjustableProps';
 import Readout from './Readout';
 
 const TRACK_HEIGHT = 236;
+const SHORT_TRACK_HEIGHT = 164;
 const STEP_PERCENT = 5;
 // Below this, the handle would cross the icon.
-const MIN_HANDLE_PERCENT = 28;
+const MIN_HANDLE_FILL_HEIGHT = 66;
 
 /**
  * A vertical slider from 0 to 100 that calls `onChange(percent, options)` on release.
  * `idleText` replaces the percentage while it is not being dragged.
  */
 export default function PercentSlider({ label, percent, idleText, color, icon: Icon, onChange }) {
+    const trackHeight = useFormFactor().isShort ? SHORT_TRACK_HEIGHT : TRACK_HEIGHT;
     const [draggedPercent, setDraggedPercent] = useState(null);
     const fillPercent = useSharedValue(percent);
     const isDragging = draggedPercent !== null;
     const visiblePercent = Math.round(draggedPercent ?? percent);
     const valueText = (!isDragging && idleText) || `${visiblePercent}%`;
-
+    const hasHandle = (visiblePercent / 100) * trackHeight >= MIN_HANDLE_FILL_HEIGHT;
     const gradient = `linear-gradient(${mixColors(color, COLORS.white, 0.35)}, ${color})`;
 
     useEffect(() => {
@@ -34,7 +37,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
 
     function followPointer({ y }) {
         'worklet';
-        fillPercent.set(Math.min(100, Math.max(0, 100 - (y / TRACK_HEIGHT) * 100)));
+        fillPercent.set(Math.min(100, Math.max(0, 100 - (y / trackHeight) * 100)));
         scheduleOnRN(setDraggedPercent, Math.round(fillPercent.get()));
     }
 
@@ -48,7 +51,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
             scheduleOnRN(setDraggedPercent, null);
         });
     const fillStyle = useAnimatedStyle(() => ({
-        height: (fillPercent.get() / 100) * TRACK_HEIGHT,
+        height: (fillPercent.get() / 100) * trackHeight,
     }));
 
     function handleStep(stepCount) {
@@ -67,7 +70,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
                     aria-valuemax={100}
                     aria-valuenow={visiblePercent}
                     aria-valuetext={valueText}
-                    style={styles.track}
+                    style={[styles.track, { height: trackHeight }]}
                     {...getAdjustableProps(handleStep)}
                 >
                     <View style={styles.icon}>
@@ -75,7 +78,7 @@ export default function PercentSlider({ label, percent, idleText, color, icon: I
                     </View>
                     <Animated.View style={[styles.fillClip, fillStyle]}>
                         <View style={[styles.fill, { backgroundColor: color }, getGradientStyle(gradient)]}>
-                            {visiblePercent >= MIN_HANDLE_PERCENT && <View style={styles.handle} />}
+                            {hasHandle && <View style={styles.handle} />}
                         </View>
                         <View style={styles.icon}>
                             <Icon size={26} color={COLORS.ink} />
@@ -91,7 +94,6 @@ const styles = StyleSheet.create({
     slider: { alignItems: 'center', gap: 10 },
     track: {
         width: 124,
-        height: TRACK_HEIGHT,
         borderRadius: 36,
         backgroundColor: COLORS.fillStrong,
         overflow: 'hidden',

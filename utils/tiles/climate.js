@@ -15,7 +15,7 @@ const ACTIVITIES = {
 
 const STEP_TOLERANCE = 1e-6;
 
-export function getModeColor(mode) {
+function getModeColor(mode) {
     if (typeof mode !== 'string' || mode === 'off') return undefined;
     if (/heat/i.test(mode)) return STATUS_COLORS.heat;
     return /cool/i.test(mode) ? STATUS_COLORS.cool : STATUS_COLORS.success;

@@ -1,4 +1,4 @@
-export const UNKNOWN_VALUE = '—';
+const UNKNOWN_VALUE = '—';
 
 const UNIT_SYMBOLS = { C: '°C', F: '°F', lux: 'lx', 'μg/m^3': 'µg/m³', 'm^3': 'm³' };
 const LARGER_UNITS = { W: 'kW', mWh: 'Wh', Wh: 'kWh' };
@@ -19,7 +19,7 @@ const IDENTIFIER_NAMES = {
     wind: 'Fan',
 };
 
-export function formatNumber(value, maxDecimalCount = 0) {
+function formatNumber(value, maxDecimalCount = 0) {
     const [integerPart, decimalPart] = String(Number(value.toFixed(maxDecimalCount))).split('.');
     const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
     return decimalPart ? `${groupedPart}.${decimalPart}` : groupedPart;

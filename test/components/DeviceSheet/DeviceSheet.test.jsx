@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import {
     buildContactSensor,
     buildFan,
+    buildGarageDoor,
     buildLight,
     buildShade,
     buildSpeaker,
@@ -93,6 +94,32 @@ describe('the thermostat sheet', () => {
         const point = { x: 120, y: 10, ...translation };
         await performDrag('dial', [point, point]);
         expect(server.listCommands()).toEqual(expectedCommands);
+    });
+
+    test("a drag replaces a stepper's value that is not sent yet", async () => {
+        const server = await renderSheet(buildThermostat());
+        const point = { x: 120, y: 10, translationX: 110, translationY: -110 };
+        await pressButton('Raise target');
+        await performDrag('dial', [point, point]);
+        await advanceTime(1_000);
+        expect(server.listCommands()).toEqual([['setHeatingSetpoint', 20]]);
+    });
+});
+
+describe('the door sheet', () => {
+    test('names the door on the button that closes it', async () => {
+        const server = await renderSheet(buildGarageDoor('open'));
+        fireEvent.press(screen.getByText('Close door'));
+        await advanceTime(100);
+        expect(server.listCommands()).toEqual([['close']]);
+    });
+
+    test('asks for a confirmation before opening', async () => {
+        const server = await renderSheet(buildGarageDoor('closed'));
+        await pressButton('Open door');
+
+        expect(screen.getByText('Open Garage?')).toBeOnTheScreen();
+        expect(server.listCommands()).toEqual([]);
     });
 });
 
