@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MAX_WIDTHS_PX, SPACING } from '../constants/tokens';
+import { useFormFactor } from '../hooks/useFormFactor';
 import AppText from './AppText';
 import IconDisc from './IconDisc';
 
@@ -14,10 +15,12 @@ export default function EmptyState({
     iconColor = COLORS.textAccent,
     children,
 }) {
+    // On a phone in landscape, a picture would push the actions off the screen.
+    const showsPicture = !useFormFactor().isShort || !children;
     return (
         <View style={styles.container}>
-            {illustration}
-            {Icon && (
+            {showsPicture && illustration}
+            {showsPicture && Icon && (
                 <IconDisc size={88} backgroundColor={COLORS.accentFaint}>
                     <Icon size={36} color={iconColor} />
                 </IconDisc>

@@ -10,6 +10,10 @@ html {
     scrollbar-width: thin;
 }
 
+::selection {
+    background: rgb(201 168 240 / 35%);
+}
+
 svg {
     flex-shrink: 0;
 }

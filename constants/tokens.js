@@ -47,6 +47,7 @@ export const GRADIENTS = {
     button: ['#602FBE', '#8947CA'],
     disc: ['#602FBE', '#7B2FBE'],
     hero: ['#7B2FBE', '#3981B9', '#44C8CA'],
+    pageFade: ['rgba(9, 9, 26, 0)', 'rgba(9, 9, 26, 0.85)', COLORS.page],
     media: ['#43307A', '#DC8D70'],
 };
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/tokens';
+import { SPACING, TOUCH_TARGET_PX } from '../../constants/tokens';
+import { formatCount } from '../../utils/text';
 import AppText from '../AppText';
 import Button from '../Button';
 import ConnectorChip from './ConnectorChip';
@@ -28,6 +29,9 @@ export default function ConnectorStatus({ location }) {
                         onPress={() => router.navigate(`/locations/${id}/checkout`)}
                     />
                 )}
+                {connectorState === 'licensed' && (
+                    <AppText variant="caption">{formatCount(panelCount, 'panel')}</AppText>
+                )}
                 {connectorState === 'unauthorized' && (
                     <ConsentButton label="Reconnect" size="small" locationId={id} />
                 )}
@@ -43,7 +47,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         justifyContent: 'space-between',
         gap: SPACING.gap,
+        minHeight: TOUCH_TARGET_PX,
     },
 });

@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import chunk from 'lodash/chunk';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,6 +7,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useDevices } from '../../hooks/useDevices';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { groupDevicesByRoom, searchDevices } from '../../utils/deviceRooms';
 import { formatCount } from '../../utils/text';
 import Button from '../Button';
@@ -40,11 +42,26 @@ export default function LocationDeviceList({ location }) {
     });
     const { data: devices = [] } = devicesQuery;
     const [searchText, setSearchText] = useState('');
+    const columnCount = useFormFactor().isWide ? 2 : 1;
+    const sections = groupDevicesByRoom(searchDevices(devices, searchText)).map((section) => ({
+        ...section,
+        data: chunk(section.data, columnCount),
+    }));
+
+    function renderRow(rowDevices) {
+        return (
+            <View style={styles.row}>
+                {rowDevices.map((device) => (
+                    <LocationDeviceRow key={device.id} device={device} style={styles.cell} />
+                ))}
+            </View>
+        );
+    }
 
     return (
         <GroupedList
-            sections={groupDevicesByRoom(searchDevices(devices, searchText))}
-            renderRow={(device) => <LocationDeviceRow device={device} />}
+            sections={sections}
+            renderRow={renderRow}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             onRefresh={devicesQuery.refetch}
@@ -78,4 +95,6 @@ export default function LocationDeviceList({ location }) {
 const styles = StyleSheet.create({
     header: { gap: 12, marginBottom: SPACING.gap },
     summary: { gap: 14 },
+    row: { flexDirection: 'row', gap: 16 },
+    cell: { flex: 1 },
 });

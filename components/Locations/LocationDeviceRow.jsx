@@ -7,12 +7,13 @@ import TileIcon from '../Tiles/TileIcon';
 
 const PALETTE = createPalette(DEFAULT_THEME);
 
-function LocationDeviceRow({ device }) {
+function LocationDeviceRow({ device, style }) {
     const { iconId, stateText, tone, accent } = describeTileOption(device);
     const { disc, glyph } = getTileColors(PALETTE, tone, undefined, accent);
     return (
         <ListRow
             accessible
+            style={style}
             title={device.label}
             subtitle={stateText}
             leading={<TileIcon iconId={iconId} size={40} color={glyph} discColor={disc} />}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,8 @@ export default function TabBar() {
     const insets = useSafeAreaInsets();
     const buttons = TABS.map((tab) => <TabButton key={tab.href} tab={tab} />);
     return (
-        <View style={[styles.container, { bottom: Math.max(insets.bottom + 8, MIN_BOTTOM_PX) }]}>
+        <View style={[styles.container, { paddingBottom: Math.max(insets.bottom + 8, MIN_BOTTOM_PX) }]}>
+            <LinearGradient colors={GRADIENTS.pageFade} style={styles.scrim} />
             <View role="navigation" style={styles.bar}>
                 {buttons.slice(0, 2)}
                 <Touchable
@@ -34,15 +36,18 @@ export default function TabBar() {
 const styles = StyleSheet.create({
     container: {
         position: 'absolute',
-        left: '8%',
-        right: '8%',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        paddingTop: 24,
         alignItems: 'center',
         pointerEvents: 'box-none',
     },
+    scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     bar: {
         flexDirection: 'row',
         alignItems: 'center',
-        width: '100%',
+        width: '84%',
         maxWidth: MAX_WIDTHS_PX.form,
         height: 62,
         paddingHorizontal: 6,

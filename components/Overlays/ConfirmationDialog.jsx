@@ -1,17 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useTimeout } from '../../hooks/useTimeout';
 import Button from '../Button';
 import Dialog from '../Dialog';
 
 /** `prompt.confirmDelayMs` keeps the second tap of a double tap from confirming. */
 export default function ConfirmationDialog({ prompt, onClose }) {
-    const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, confirmDelayMs } = prompt;
+    const {
+        title,
+        message,
+        confirmLabel,
+        cancelLabel = 'Cancel',
+        isDestructive,
+        confirmDelayMs = 0,
+    } = prompt;
     const [canConfirm, setCanConfirm] = useState(!confirmDelayMs);
-
-    useEffect(() => {
-        if (canConfirm) return undefined;
-        const timeoutId = setTimeout(() => setCanConfirm(true), confirmDelayMs);
-        return () => clearTimeout(timeoutId);
-    }, [canConfirm, confirmDelayMs]);
+    useTimeout(() => setCanConfirm(true), confirmDelayMs);
 
     return (
         <Dialog title={title} message={message} onClose={() => onClose(false)}>

@@ -17,7 +17,7 @@ export default function CodeStep({ email, onBack }) {
 
     return (
         <>
-            <SignInHeading title="Check your email">
+            <SignInHeading title="Check your email" isCompact>
                 We sent a code to <Text style={styles.email}>{email}</Text>. It works for 10 minutes.
             </SignInHeading>
             <EmailCodeForm

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useCooldown } from '../../hooks/useCooldown';
+import { COLORS } from '../../constants/tokens';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { triggerHaptic } from '../../services/haptics';
+import { getServerTimeMs } from '../../services/serverClock';
 import { showToast } from '../../stores/toast';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { isTransientError } from '../../utils/errors';
@@ -9,14 +11,19 @@ import Button from '../Button';
 import CodeInput from '../CodeInput';
 
 const CODE_LENGTH = 6;
-const RESEND_COOLDOWN_SEC = 30;
+const RESEND_COOLDOWN_MS = 30_000;
+
+function getCooldownEndMs() {
+    return getServerTimeMs() + RESEND_COOLDOWN_MS;
+}
 
 /** Takes an emailed code and passes it to `redeemCode` as soon as its last digit is entered. */
 export default function EmailCodeForm({ submitLabel, redeemCode, resendCode }) {
     const inputRef = useRef(null);
     const [code, setCode] = useState('');
     const [error, setError] = useState(null);
-    const { remainingSec, restart: restartCooldown } = useCooldown(RESEND_COOLDOWN_SEC);
+    const [cooldownEndMs, setCooldownEndMs] = useState(getCooldownEndMs);
+    const remainingSec = useRemainingSeconds(cooldownEndMs);
 
     function clearCode() {
         inputRef.current?.clear();
@@ -38,7 +45,7 @@ export default function EmailCodeForm({ submitLabel, redeemCode, resendCode }) {
         onError: (resendError) => setError(resendError),
         onSuccess() {
             clearCode();
-            restartCooldown();
+            setCooldownEndMs(getCooldownEndMs());
             showToast({ tone: 'success', title: 'New code sent' });
         },
     });
@@ -69,6 +76,7 @@ export default function EmailCodeForm({ submitLabel, redeemCode, resendCode }) {
                 label={remainingSec > 0 ? `Send a new code in ${remainingSec} s` : 'Send a new code'}
                 variant="plain"
                 size="small"
+                color={remainingSec > 0 ? COLORS.white : COLORS.textAccent}
                 disabled={remainingSec > 0}
                 isLoading={resend.isPending}
                 onPress={resend.mutate}
