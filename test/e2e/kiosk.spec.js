@@ -12,6 +12,29 @@ async function startKiosk(page) {
     await expect(getButton(page, 'Floor lamp, Off')).toBeEnabled();
 }
 
+async function setExitPin(page) {
+    await getButton(page, /^Exit PIN/).click();
+    await page.getByLabel('New PIN').fill('2468');
+    await page.getByLabel('Repeat PIN').fill('2468');
+    await getButton(page, 'Save PIN').click();
+}
+
+async function exitWithPin(page) {
+    await getButton(page, 'Exit kiosk mode').click();
+    await page.getByLabel('PIN', { exact: true }).fill('2468');
+    await getButton(page, 'Exit').click();
+}
+
+/** Runs in the page. Headless Chromium has no display to keep awake. */
+function installFakeWakeLock() {
+    globalThis.wakeLocks = [];
+    navigator.wakeLock.request = async () => {
+        const wakeLock = { released: false, release: () => (wakeLock.released = true) };
+        globalThis.wakeLocks.push(wakeLock);
+        return wakeLock;
+    };
+}
+
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page, createPanel }) => {
@@ -40,10 +63,7 @@ test('acceptance check 11: an idle minute turns the screen off', async ({ page }
 });
 
 test('Back, a reload and a deep link do not leave kiosk mode without the PIN', async ({ page }) => {
-    await getButton(page, /^Exit PIN/).click();
-    await page.getByLabel('New PIN').fill('2468');
-    await page.getByLabel('Repeat PIN').fill('2468');
-    await getButton(page, 'Save PIN').click();
+    await setExitPin(page);
     await startKiosk(page);
     await page.waitForFunction(() => document.fullscreenElement !== null);
 
@@ -55,10 +75,40 @@ test('Back, a reload and a deep link do not leave kiosk mode without the PIN', a
     await expect(getButton(page, 'Floor lamp, Off')).toBeVisible();
     await expect(page.getByRole('button')).toHaveCount(2);
 
-    await getButton(page, 'Exit kiosk mode').click();
-    await page.getByLabel('PIN', { exact: true }).fill('2468');
-    await getButton(page, 'Exit').click();
+    await exitWithPin(page);
     await expect(getButton(page, 'Edit panel')).toBeVisible();
+});
+
+test('the exit PIN covers a tab that was already open', async ({ page, context }) => {
+    const otherTab = await context.newPage();
+    await otherTab.goto('/settings');
+    await expect(getButton(otherTab, /^Kiosk/)).toBeVisible();
+
+    await setExitPin(page);
+    await startKiosk(page);
+    await expect(getButton(otherTab, 'Exit kiosk mode')).toBeVisible();
+    await expect(getButton(otherTab, /^Kiosk/)).toBeHidden();
+
+    await exitWithPin(page);
+    await expect(getButton(otherTab, 'Exit kiosk mode')).toBeHidden();
+    await expect(otherTab.getByRole('heading').first()).toBeVisible();
+});
+
+test('kiosk mode holds one wake lock, and renews it when the page is visible again', async ({ page }) => {
+    const listHeldStates = () => page.evaluate(() => globalThis.wakeLocks.map(({ released }) => !released));
+    await page.evaluate(installFakeWakeLock);
+    await startKiosk(page);
+    await page.getByRole('heading', { name: 'Test panel' }).tap();
+    await expect.poll(listHeldStates).toEqual([true]);
+
+    await page.evaluate(() => {
+        globalThis.wakeLocks[0].release();
+        document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await expect.poll(listHeldStates).toEqual([false, true]);
+
+    await getButton(page, 'Exit kiosk mode').click();
+    await expect.poll(listHeldStates).toEqual([false, false]);
 });
 
 test('the documented curl command dims the kiosk, and a waking double tap sends no command', async ({
