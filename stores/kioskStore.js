@@ -77,9 +77,9 @@ export async function restoreKiosk() {
     }
     try {
         const config = (await readStoredConfig()) ?? DEFAULT_CONFIG;
-        const { autoLaunch, isPaired, entryPanelId, startPanelId } = config;
+        const { autoLaunch, entryPanelId, startPanelId } = config;
         useKioskStore.setState({ config, panelId: entryPanelId && getHomePanelId(config) });
-        if ((autoLaunch || isPaired) && startPanelId && !entryPanelId) await startKiosk(startPanelId);
+        if (autoLaunch && startPanelId && !entryPanelId) await startKiosk(startPanelId);
     } catch (error) {
         // The unreadable config may hold an exit PIN, so the account must not open.
         console.warn(`read secret ${KIOSK_STORAGE_KEY}`, error);

@@ -37,8 +37,8 @@ function CommandLogRow({ commandLog }) {
             title={describeLoggedAction(commandLog)}
             subtitle={
                 <>
+                    {failure && <AppText variant="caption" color={color}>{`${failure}\n`}</AppText>}
                     {timeText} · {kioskName ?? (isCurrentUser ? 'You' : userName)}
-                    {failure && <AppText variant="caption" color={color}>{`\n${failure}`}</AppText>}
                 </>
             }
         />

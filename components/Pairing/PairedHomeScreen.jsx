@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Play from 'lucide-react-native/icons/play';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet } from 'react-native';
-import { MAX_WIDTHS_PX } from '../../constants/tokens';
+import { useColumnLayout } from '../../hooks/useColumnLayout';
 import { usePanels } from '../../hooks/usePanels';
 import { useTimeout } from '../../hooks/useTimeout';
 import { confirmAction } from '../../stores/confirmation';
@@ -17,6 +17,7 @@ import QueryPlaceholder from '../QueryPlaceholder';
 import RowGroup from '../RowGroup';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
+import Section from '../Section';
 
 // No stream is open on this screen, so only a request reveals that the device was unpaired.
 const POLL_INTERVAL_MS = 4_000;
@@ -55,7 +56,6 @@ function PairedPanelList() {
                     title={name}
                     subtitle={locationName}
                     aria-label={`Show ${name}`}
-                    value="Show"
                     hasChevron
                     onPress={() => startKiosk(id)}
                 />
@@ -67,17 +67,29 @@ function PairedPanelList() {
 /** All that a paired device has outside kiosk mode: its panels and its kiosk settings. */
 export default function PairedHomeScreen() {
     const email = useSessionStore((state) => state.user?.email);
+    const { maxWidth } = useColumnLayout();
     return (
         <Screen>
-            <ScreenHeader title="Wall display" subtitle={`Paired by ${email}`} style={styles.header} />
-            <FormScrollView>
-                <PairedPanelList />
-                <KioskSettingsForm />
-                <Button
-                    label="Unpair this screen"
-                    icon={Unlink}
-                    variant="destructive"
-                    onPress={unpairDevice}
+            <ScreenHeader
+                title="Wall display"
+                subtitle={`Paired by ${email}`}
+                style={[styles.header, { maxWidth }]}
+            />
+            <FormScrollView maxWidth={maxWidth}>
+                <KioskSettingsForm
+                    header={
+                        <Section title="Show a panel">
+                            <PairedPanelList />
+                        </Section>
+                    }
+                    footer={
+                        <Button
+                            label="Unpair this screen"
+                            icon={Unlink}
+                            variant="destructive"
+                            onPress={unpairDevice}
+                        />
+                    }
                 />
             </FormScrollView>
         </Screen>
@@ -85,5 +97,5 @@ export default function PairedHomeScreen() {
 }
 
 const styles = StyleSheet.create({
-    header: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS_PX.page },
+    header: { alignSelf: 'center', width: '100%' },
 });

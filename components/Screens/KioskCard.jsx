@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/tokens';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge } from '../../utils/text';
-import { joinStateText } from '../../utils/tiles/describeTile';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconDisc from '../IconDisc';
@@ -44,9 +43,12 @@ export default function KioskCard({ kiosk }) {
                     <AppText variant="label" numberOfLines={2}>
                         {kiosk.name}
                     </AppText>
-                    <AppText variant="caption" numberOfLines={2}>
-                        {joinStateText(kiosk.panelName, `Seen ${formatAge(kiosk.lastSeenAt, nowMs)}`)}
-                    </AppText>
+                    {kiosk.panelName ? (
+                        <AppText variant="caption" numberOfLines={1}>
+                            {kiosk.panelName}
+                        </AppText>
+                    ) : null}
+                    <AppText variant="caption">{`Seen ${formatAge(kiosk.lastSeenAt, nowMs)}`}</AppText>
                 </View>
                 <KioskMenu kiosk={kiosk} />
             </View>

@@ -41,7 +41,7 @@ export default function EndDateSheet({ endsAt: initialEndsAt = null, onSave, onC
     return (
         <Sheet
             title="Access ends"
-            subtitle="The panel closes at midnight on their last day."
+            subtitle="At midnight after their last day"
             onClose={onClose}
             footer={<Button label="Done" disabled={isPast} onPress={handleSave} />}
         >

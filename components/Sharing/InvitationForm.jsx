@@ -21,8 +21,8 @@ import EndDateSheet from './EndDateSheet';
 const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
 
 const ROLE_HINTS = {
-    viewer: "Viewers see sensors but can't operate anything.",
-    member: 'Members use only these tiles. PINs still apply.',
+    viewer: 'Viewers see sensors and control nothing.',
+    member: 'Members use these tiles. PINs still apply.',
 };
 
 export default function InvitationForm({ panelId }) {

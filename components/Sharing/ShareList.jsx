@@ -28,18 +28,16 @@ export default function ShareList({ panel }) {
     const { data: shares } = query;
 
     if (!shares) return <QueryPlaceholder query={query} rowHeights={[134, 68]} />;
-    if (shares.length === 0) {
-        return (
-            <EmptyState
-                icon={Users}
-                title="Only you, so far"
-                message="People you invite see this panel and nothing else in your home."
-            />
-        );
-    }
     return (
         <>
             <StaleDataBanner query={query} />
+            {shares.length === 0 && (
+                <EmptyState
+                    icon={Users}
+                    title="Only you, so far"
+                    message="People you invite see this panel and nothing else in your home."
+                />
+            )}
             <ShareSection
                 title="People with access"
                 shares={shares.filter(({ state }) => state === 'active')}

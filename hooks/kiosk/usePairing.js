@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 2_000;
 
 async function startPairedSession({ credentials, startPanelId }) {
     // The config comes first, so that no account screen mounts with the paired token.
-    await startKiosk(startPanelId, { isPaired: true, startPanelId });
+    await startKiosk(startPanelId, { isPaired: true, autoLaunch: true, startPanelId });
     await startSession(credentials);
 }
 

@@ -1,3 +1,4 @@
+import { useColumnLayout } from '../../../hooks/useColumnLayout';
 import { startKiosk, useKioskConfig } from '../../../stores/kioskStore';
 import Button from '../../Button';
 import DetailScreen from '../../DetailScreen';
@@ -6,6 +7,7 @@ import KioskSettingsForm from './KioskSettingsForm';
 
 export default function KioskSettingsScreen() {
     const { startPanelId } = useKioskConfig();
+    const { maxWidth } = useColumnLayout();
     const startButton = startPanelId && (
         <Button
             label="Start"
@@ -20,8 +22,9 @@ export default function KioskSettingsScreen() {
             subtitle="Settings for this device"
             backHref="/settings"
             actions={startButton}
+            maxWidth={maxWidth}
         >
-            <FormScrollView>
+            <FormScrollView maxWidth={maxWidth}>
                 <KioskSettingsForm />
             </FormScrollView>
         </DetailScreen>

@@ -25,7 +25,7 @@ export default function StartPanelRow() {
             <ListRow
                 icon={LayoutGrid}
                 title="Start panel"
-                value={selectedName ?? (panels && 'Removed')}
+                subtitle={selectedName ?? (panels && 'Removed')}
                 hasChevron
                 onPress={() => setIsOpen(true)}
             />

@@ -1,14 +1,23 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Rocket from 'lucide-react-native/icons/rocket';
+import { Platform } from 'react-native';
 import { useServerMutation } from '../../../hooks/useServerMutation';
 import { useServices } from '../../../hooks/useServices';
 import { useKioskConfig } from '../../../stores/kioskStore';
+import AppText from '../../AppText';
 import RowGroup from '../../RowGroup';
+import Section from '../../Section';
 import ConfigToggleRow from './ConfigToggleRow';
 import ExitPinRow from './ExitPinRow';
 import PermissionNotice from './PermissionNotice';
 import StartPanelRow from './StartPanelRow';
+
+const SYSTEM_LOCK_HINT = Platform.select({
+    android: 'turn on App pinning in Android Settings › Security',
+    ios: 'turn on Guided Access in Settings › Accessibility',
+    default: 'use App pinning on Android or Guided Access on an iPad',
+});
 
 function BootPermissionNotice() {
     const { kioskAdmin } = useServices();
@@ -31,9 +40,9 @@ function BootPermissionNotice() {
 }
 
 export default function StartupSection() {
-    const { autoLaunch, startPanelId } = useKioskConfig();
+    const { autoLaunch, exitPin, startPanelId } = useKioskConfig();
     return (
-        <>
+        <Section title="Kiosk mode">
             <RowGroup>
                 <StartPanelRow />
                 <ConfigToggleRow
@@ -46,6 +55,11 @@ export default function StartupSection() {
                 <ExitPinRow />
             </RowGroup>
             {autoLaunch && <BootPermissionNotice />}
-        </>
+            {exitPin && (
+                <AppText variant="caption">
+                    {`The exit PIN keeps people on the panel. To keep them from leaving Tilelight too, ${SYSTEM_LOCK_HINT}.`}
+                </AppText>
+            )}
+        </Section>
     );
 }

@@ -58,8 +58,7 @@ export default function WakeSensorsRow() {
             <ListRow
                 icon={Radar}
                 title="Wake on sensors"
-                subtitle={!startPanelId && 'Choose a start panel first'}
-                value={startPanelId && summary}
+                subtitle={startPanelId ? summary : 'Choose a start panel first'}
                 hasChevron
                 disabled={!startPanelId}
                 onPress={() => setIsOpen(true)}

@@ -26,7 +26,7 @@ test('shows who did what, and with what result', async () => {
     });
 
     expect(await screen.findByText('Tried to unlock Front door')).toBeOnTheScreen();
-    expect(screen.getByText(/· Sam\sDenied: no permission$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Denied: no permission\s.+ · Sam$/)).toBeOnTheScreen();
     expect(screen.getByText(/· You$/)).toBeOnTheScreen();
     expect(screen.getByText(/· Hall tablet$/)).toBeOnTheScreen();
 });

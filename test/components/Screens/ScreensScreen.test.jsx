@@ -38,7 +38,8 @@ async function renderScreens(overrides, routes) {
 
 test('a screen shows its panel, last contact and battery', async () => {
     await renderScreens();
-    expect(screen.getByText('Downstairs · Seen just now')).toBeOnTheScreen();
+    expect(screen.getByText('Downstairs')).toBeOnTheScreen();
+    expect(screen.getByText('Seen just now')).toBeOnTheScreen();
     expect(screen.getByText('84%')).toBeOnTheScreen();
 });
 
