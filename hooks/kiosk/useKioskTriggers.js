@@ -1,5 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { reloadOutdatedApp } from '../../services/appUpdate';
 import { wakeScreen } from '../../stores/kioskActions';
 import { updateKioskConfig, useKioskStore } from '../../stores/kioskStore';
@@ -20,9 +20,12 @@ function handlePanelChange(state, previousState) {
     }
 }
 
-/** Reacts to the panel's sensors and connection, and to the app returning to the foreground. */
+/** Reacts to the panel's sensors and connection, and to changes of the app state. */
 export function useKioskTriggers() {
     useEffect(() => usePanelStore.subscribe(handlePanelChange), []);
-    // Leaving the foreground wakes too, because iOS would keep the low brightness in other apps.
-    useEffect(() => focusManager.subscribe(wakeScreen), []);
+    // `inactive` wakes too: iOS keeps a low brightness in other apps, and a background app cannot restore it.
+    useEffect(() => {
+        const subscription = AppState.addEventListener('change', wakeScreen);
+        return () => subscription.remove();
+    }, []);
 }

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { useMediaStore } from '../../../stores/mediaStore';
 import { buildContactSensor, buildDeviceTile } from '../../support/panelFixtures';
 import { advanceTime } from '../../support/renderApp';
@@ -43,6 +44,15 @@ test('dimming lowers the brightness and suspends cameras until the screen wakes'
     await pressButton('Wake screen');
     expect(await getBrightness()).toBe(0.8);
     expect(useMediaStore.getState().isSuspended).toBe(false);
+});
+
+test('the brightness is restored as the app becomes inactive', async () => {
+    AppState.addEventListener.mockClear();
+    await renderDimmedKiosk();
+    await act(async () =>
+        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')),
+    );
+    expect(await getBrightness()).toBe(0.8);
 });
 
 test('tiles stay covered during a waking double tap', async () => {
