@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 // DB runs queries on a connection pool.
@@ -24,15 +25,29 @@ func NewDB(pool *pgxpool.Pool) *DB {
 
 // Connect opens a pool to databaseURL and checks that the server responds.
 func Connect(ctx context.Context, databaseURL string) (*DB, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.AfterConnect = ConfigureConnection
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
 	return NewDB(pool), nil
+}
+
+// ConfigureConnection prepares a new connection. It is a pool's AfterConnect hook.
+func ConfigureConnection(ctx context.Context, conn *pgx.Conn) error {
+	// Without this codec, pgx converts every uuid.UUID to text and back.
+	pgxuuid.Register(conn.TypeMap())
+	// Every query is short, so JIT compilation would cost more than it saves.
+	_, err := conn.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // RunInTx calls run in a transaction, which commits if run returns nil. Inside run, use only its

@@ -2,10 +2,10 @@ package device
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"strings"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"tilelight/server/api"
@@ -77,6 +77,7 @@ func ListByID(ctx context.Context, queries *database.Queries, deviceIDs []uuid.U
 	return records, nil
 }
 
+// decodeProfile runs for every device of a snapshot, and encoding/json takes twice as long.
 func decodeProfile(device database.Device) (capability.Profile, error) {
 	var profile capability.Profile
 	if err := json.Unmarshal(device.Profile, &profile); err != nil {

@@ -13,18 +13,19 @@ const (
 	// MaxTileCount is the limit of tiles per panel.
 	MaxTileCount = 200
 	maxY         = 999
+	maxSpan      = 4
 )
 
 // Grid tracks the occupied cells of a panel.
 type Grid struct {
 	columnCount int
-	// rows holds one bit per column.
-	rows map[int]uint
+	// rows holds one bit per column. AddTile can start a tile one row past maxY.
+	rows [maxY + 1 + maxSpan]uint16
 }
 
 // New returns a grid of columnCount columns that tiles occupy.
 func New(columnCount int, tiles []api.TilePosition) *Grid {
-	grid := &Grid{columnCount: columnCount, rows: map[int]uint{}}
+	grid := &Grid{columnCount: columnCount}
 	for _, tile := range tiles {
 		grid.occupyCells(tile)
 	}
@@ -33,12 +34,15 @@ func New(columnCount int, tiles []api.TilePosition) *Grid {
 
 // CanFit reports whether tile is in bounds and covers only free cells.
 func (g *Grid) CanFit(tile api.TilePosition) bool {
+	if !g.isInBounds(tile) {
+		return false
+	}
 	for y := tile.Y; y < tile.Y+tile.H; y++ {
 		if g.rows[y]&getColumnMask(tile) != 0 {
 			return false
 		}
 	}
-	return g.isInBounds(tile)
+	return true
 }
 
 // AddTile clamps the width of tile, and occupies the first position that fits it, in reading order from
@@ -103,6 +107,6 @@ func (g *Grid) occupyCells(tile api.TilePosition) {
 	}
 }
 
-func getColumnMask(tile api.TilePosition) uint {
+func getColumnMask(tile api.TilePosition) uint16 {
 	return (1<<tile.W - 1) << tile.X
 }

@@ -83,6 +83,7 @@ func (s *Server) wireInstance() {
 	s.t.Helper()
 	poolConfig, err := pgxpool.ParseConfig(s.dependencies.Config.DatabaseURL)
 	require.NoError(s.t, err)
+	poolConfig.AfterConnect = database.ConfigureConnection
 	s.databaseDialer = &dialer{}
 	poolConfig.ConnConfig.DialFunc = s.databaseDialer.dial
 	// The default grows with the CPU count, and so does the number of parallel tests.
