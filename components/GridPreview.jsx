@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../constants/tokens';
 import { arrangeTiles, getGridMetrics, getGridSize, getTileFrame } from '../utils/gridLayout';
+import { getRowCount } from '../utils/gridPacking';
 import { createPalette } from '../utils/palette';
 import Card from './Card';
 import TileFace from './Tiles/TileFace';
@@ -10,7 +11,7 @@ export const PREVIEW_ASPECT_RATIO = 1.5;
 
 /**
  * A picture of a panel, drawn with real tiles. They are laid out for a screen of `layoutWidth`, scaled to
- * the card's width, and cropped to whole rows. A tile of kind 'empty' draws an outline.
+ * the card's width, and centered or cropped to whole rows. A tile of kind 'empty' draws an outline.
  */
 export default function GridPreview({ label, panel, layoutWidth, theme, devicesById, scenesById }) {
     const [cardWidth, setCardWidth] = useState(0);
@@ -23,6 +24,7 @@ export default function GridPreview({ label, panel, layoutWidth, theme, devicesB
     const tiles = arrangeTiles(panel.tiles, panel.columns, metrics.columnCount).filter(
         ({ y }) => y < rowCount,
     );
+    const topMargin = (Math.max(0, rowCount - getRowCount(tiles)) * (cellHeight + metrics.gap)) / 2;
 
     function renderTile(uncroppedTile, index) {
         const tile = { ...uncroppedTile, h: Math.min(uncroppedTile.h, rowCount - uncroppedTile.y) };
@@ -33,7 +35,7 @@ export default function GridPreview({ label, panel, layoutWidth, theme, devicesB
                 key={index}
                 style={[
                     styles.cell,
-                    { left, top, borderColor: palette.border },
+                    { left, top: top + topMargin, borderColor: palette.border },
                     size,
                     isEmpty && styles.cellEmpty,
                 ]}

@@ -5,18 +5,16 @@ import { useFormFactor } from '../hooks/useFormFactor';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import DetailScreen from './DetailScreen';
 
-const PINNED_PREVIEW_MIN_HEIGHT_PX = 640;
-
 /**
  * A form (`children`) that scrolls below its live `preview`, or beside it in landscape. The preview
  * scrolls with the form only where the screen is too short for both.
  */
 export default function PreviewFormScreen({ preview, children, ...screenProps }) {
-    const { height, isWide, hasSidebar: isSideBySide } = useFormFactor();
+    const { isShort, isWide, hasSidebar: isSideBySide } = useFormFactor();
     const isKeyboardVisible = useIsKeyboardVisible();
     const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
     const maxWidth = isSideBySide ? MAX_WIDTHS_PX.widePage : MAX_WIDTHS_PX.page;
-    const isPinned = isSideBySide || height >= PINNED_PREVIEW_MIN_HEIGHT_PX;
+    const isPinned = isSideBySide || !isShort;
 
     return (
         <DetailScreen maxWidth={maxWidth} {...screenProps}>

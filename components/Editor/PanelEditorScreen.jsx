@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, Stack, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/tokens';
 import { useLivePanel } from '../../hooks/useLivePanel';
@@ -7,6 +7,9 @@ import DetailScreen from '../DetailScreen';
 import ErrorState from '../ErrorState';
 import PanelSkeleton from '../PanelView/PanelSkeleton';
 import PanelEditor from './PanelEditor';
+
+// iOS 26 goes back on a right swipe anywhere, which is also how a user moves a tile or scrolls the grid.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function PanelEditorScreen() {
     const { id: panelId } = useLocalSearchParams();
@@ -31,6 +34,7 @@ export default function PanelEditorScreen() {
     }
     return (
         <View style={styles.screen}>
+            <Stack.Screen options={SCREEN_OPTIONS} />
             <PanelEditor key={panelId} onDone={() => router.dismissTo(panelHref)} />
         </View>
     );

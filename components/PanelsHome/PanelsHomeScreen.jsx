@@ -70,7 +70,7 @@ export default function PanelsHomeScreen() {
                     <EmptyState
                         illustration={<TileIllustration iconId="lightbulb" />}
                         title="No panels yet"
-                        message="A panel puts your lights, locks and sensors on one screen, arranged your way."
+                        message="A panel puts your lights, locks and sensors on one screen."
                     >
                         <Button label="Create first panel" icon={Plus} onPress={openNewPanel} />
                     </EmptyState>

@@ -1,9 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { runFeed } from '../../services/media/feed';
 import { useMediaStore } from '../../stores/mediaStore';
 import { isPermanentFailure } from '../../utils/media/mediaError';
 import { isStaticSource } from '../../utils/media/mediaSource';
+import { useIsInForeground } from '../useIsInForeground';
 
 const EMPTY_FEED = { frame: null, failure: null, isCurrent: false };
 
@@ -21,7 +21,7 @@ function useFeedSource({ url, uploadedAssetId, format, refreshSec } = {}) {
  */
 export function useMediaFeed(mediaSource, isVisible = true) {
     const source = useFeedSource(mediaSource);
-    const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+    const isInForeground = useIsInForeground();
     const isSuspended = useMediaStore((state) => state.isSuspended);
     const [feed, setFeed] = useState({ ...EMPTY_FEED, source });
     if (feed.source !== source) setFeed({ ...EMPTY_FEED, source });

@@ -1,7 +1,7 @@
 import xorWith from 'lodash/xorWith';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
+import { useFormFactor } from '../../../hooks/useFormFactor';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { createTemplate, hasSameTarget } from '../../../utils/editor/tileTemplates';
 import { formatCount } from '../../../utils/text';
@@ -13,8 +13,6 @@ import DockableSheet from '../DockableSheet';
 import DeviceOptions from './DeviceOptions';
 import MoreOptions from './MoreOptions';
 import SceneOptions from './SceneOptions';
-
-const SHORT_SCREEN_MAX_HEIGHT_PX = 500;
 
 const TABS = [
     { value: 'devices', label: 'Devices', Options: DeviceOptions },
@@ -32,7 +30,7 @@ export default function AddTilesSheet({ draft, isDocked, onAdd, onClose }) {
     const [templates, setTemplates] = useState([]);
     // Above a phone's keyboard, the tabs and an idle footer would leave no room for search results.
     const isKeyboardVisible = useIsKeyboardVisible();
-    const isCompact = useWindowDimensions().height <= SHORT_SCREEN_MAX_HEIGHT_PX || isKeyboardVisible;
+    const isCompact = useFormFactor().isShort || isKeyboardVisible;
     const { Options } = TABS.find(({ value }) => value === tab);
     const remainingCount = MAX_TILE_COUNT - draft.tiles.length;
     const isOverLimit = templates.length > remainingCount;
