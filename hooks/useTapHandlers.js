@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 const MAX_TAP_DISTANCE_PX = 12;
 
-/** Returns Pressable handlers that ignore swipes. `onPress` alone fires on any release inside the view. */
+/** Returns Pressable props that ignore swipes. `onPress` alone fires on any release inside the view. */
 export function useTapHandlers(onTap) {
     const pressRef = useRef(null);
 
@@ -26,5 +26,11 @@ export function useTapHandlers(onTap) {
         if (!press?.isSwipe) onTap();
     }
 
-    return { onPressIn: handlePressIn, onPressMove: trackMovement, onPress: handlePress };
+    return {
+        // With react-native-web's default of 50 ms, a quick swipe calls onPressIn at its release position.
+        delayPressIn: 0,
+        onPressIn: handlePressIn,
+        onPressMove: trackMovement,
+        onPress: handlePress,
+    };
 }

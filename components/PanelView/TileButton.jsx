@@ -1,17 +1,16 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useLongPressHandlers } from '../../hooks/useLongPressHandlers';
 import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { getSecondaryActionProps } from './getSecondaryActionProps';
 
-// Pressable counts a long press as a tap unless it has an onLongPress handler.
-function ignoreLongPress() {}
-
 export default function TileButton({ onTap, onLongPress, isMotionReduced, style, ...pressableProps }) {
     const tapHandlers = useTapHandlers(onTap);
+    const longPressHandlers = useLongPressHandlers(onLongPress);
     return (
         <Pressable
             role="button"
             {...tapHandlers}
-            onLongPress={onLongPress ?? ignoreLongPress}
+            {...longPressHandlers}
             style={({ pressed }) => [style, pressed && (isMotionReduced ? styles.dimmed : styles.scaled)]}
             {...(onLongPress && getSecondaryActionProps('Show details', onLongPress))}
             {...pressableProps}

@@ -51,10 +51,14 @@ test('a swipe and a long press send nothing, and the slider sends on release', a
 }) => {
     await openPanel(['Kitchen pendants']);
     const tile = page.getByRole('button', { name: 'Kitchen pendants' });
+    await expect(tile).toBeEnabled();
     await tile.dragTo(tile, { sourcePosition: { x: 30, y: 50 }, targetPosition: { x: 60, y: 50 } });
-    await tile.click({ delay: 700 });
 
     const slider = page.getByRole('slider', { name: 'Brightness' });
+    await page.mouse.down();
+    await expect(slider).toBeVisible();
+    await page.mouse.up();
+
     await slider.dragTo(slider, {
         sourcePosition: { x: 60, y: 30 },
         targetPosition: { x: 60, y: 118 },
@@ -62,4 +66,37 @@ test('a swipe and a long press send nothing, and the slider sends on release', a
     });
 
     await expect.poll(hub.listCommands).toMatchObject([{ command: 'setLevel', arguments: [50] }]);
+});
+
+test.describe('on a touch screen', () => {
+    test.use({ hasTouch: true });
+
+    test('releasing a long press does not click the sheet that it opened', async ({
+        page,
+        context,
+        openPanel,
+        hub,
+    }) => {
+        await openPanel(['Floor lamp']);
+        const tile = page.getByRole('button', { name: 'Floor lamp, Off', exact: true });
+        const sheetButton = page.getByRole('button', { name: 'Turn on' });
+        const { x, y } = await tile.boundingBox();
+        const session = await context.newCDPSession(page);
+
+        await session.send('Input.dispatchTouchEvent', {
+            type: 'touchStart',
+            touchPoints: [{ x: x + 40, y: y + 40 }],
+        });
+        await expect(sheetButton).toBeVisible();
+        const clickEvents = await page.evaluateHandle(() => {
+            const events = [];
+            document.addEventListener('click', ({ type }) => events.push(type), true);
+            return events;
+        });
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+        await sheetButton.tap();
+
+        await expect.poll(hub.listCommands).toMatchObject([{ command: 'on' }]);
+        expect(await clickEvents.jsonValue()).toHaveLength(1);
+    });
 });
