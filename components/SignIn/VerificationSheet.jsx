@@ -9,7 +9,7 @@ import ErrorText from '../ErrorText';
 import Sheet from '../Sheet';
 import EmailCodeForm from './EmailCodeForm';
 
-/** Sends the email only on request, so that a stray tap on a shared tablet mails nobody. */
+/** Sends the email only on request, so that an accidental tap on a kiosk sends none. */
 export default function VerificationSheet({ onVerified, onClose }) {
     const email = useSessionStore((state) => state.user?.email);
     const delivery = useMutation({ mutationFn: sendVerificationCode });

@@ -55,7 +55,7 @@ func (s *Service) CreateConsent(ctx context.Context, principal access.Principal,
 }
 
 // CompleteConsent handles the hub's redirect and returns the app address to redirect to. The address
-// carries a one-time code and nothing is linked yet: whoever completes a forwarded consent page gets a
+// carries a one-time code and nothing is linked yet: a user who completes a forwarded consent page gets a
 // code that they cannot redeem, and the user who could redeem it never sees it.
 func (s *Service) CompleteConsent(ctx context.Context, callback api.CompleteHubConsentParams) (string, error) {
 	consent, err := s.DB.GetHubConsentByState(ctx, s.Keyring.ComputeHMAC(statePurpose, callback.State))
