@@ -13,7 +13,11 @@ export function getSuggestedIconIds({ controlType, attribute, kind }, defaultIco
 
 /** Prepares the `[name, aliases, tags]` rows of the icon index for `searchIcons`, household icons first. */
 export function createIconEntries(iconIndex) {
-    const rows = sortBy(iconIndex, ([, , tags]) => !tags.includes(HOUSEHOLD_TAG));
+    const rows = sortBy(iconIndex, [
+        ([, , tags]) => !tags.includes(HOUSEHOLD_TAG),
+        // Variants have longer names, and one icon can have enough of them to fill the screen.
+        ([iconId]) => iconId.split('-').length,
+    ]);
     return rows.map(([iconId, aliases, tags]) => ({
         iconId,
         names: [iconId, ...aliases].join(' '),

@@ -36,3 +36,8 @@ test('every suggestion is in the library', () => {
     const suggestedIconIds = [...Object.values(ICON_SUGGESTIONS).flat(), ...GENERAL_ICON_IDS];
     expect(suggestedIconIds.filter((iconId) => !iconIds.has(iconId))).toEqual([]);
 });
+
+test('base icons come before their variants', () => {
+    const iconIndex = ['battery', 'battery-10', 'bed'].map((iconId) => [iconId, [], []]);
+    expect(searchIcons(createIconEntries(iconIndex), '', [])).toEqual(['battery', 'bed', 'battery-10']);
+});
