@@ -193,8 +193,9 @@ describe('a PIN', () => {
         expect(server.tilesById[copy.id]).toMatchObject({ pin: PIN, isRemoved: null });
     });
 
-    test('is not removed by undo', async () => {
+    test('is not removed by undo, even when the server would allow it', async () => {
         const { server, actions, getTile } = openEditor();
+        server.grantedTileIds.add('lamp-tile');
         actions.setPin(getTile('lamp-tile'), PIN);
         actions.undo();
         await waitForSaves();

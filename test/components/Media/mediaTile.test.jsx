@@ -13,6 +13,9 @@ import {
 import { advanceTime } from '../../support/renderApp';
 import { createPanelServer, pressButton } from '../../support/renderPanel';
 
+// Makes the grid tall enough to scroll.
+const BOTTOM_TILE = { id: 'tile-2', kind: 'clock', x: 0, y: 30, w: 1, h: 1 };
+
 async function renderMediaTile(source, { tileFields, ...cameraOverrides } = {}) {
     const tile = {
         id: 'tile-1',
@@ -23,7 +26,7 @@ async function renderMediaTile(source, { tileFields, ...cameraOverrides } = {}) 
         h: 2,
         ...tileFields,
     };
-    const server = createPanelServer([{ tile }], { mediaSources: [source] });
+    const server = createPanelServer([{ tile }, { tile: BOTTOM_TILE }], { mediaSources: [source] });
     const camera = installFakeCamera(cameraOverrides);
     await server.openPanel();
     await advanceTime(FRAME_INTERVAL_MS);
