@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { listThemes } from '../services/api/themes';
 
-export const THEMES_QUERY_KEY = ['themes'];
+const THEMES_QUERY_KEY = ['themes'];
 
 export function useThemes() {
     return useQuery({ queryKey: THEMES_QUERY_KEY, queryFn: listThemes, meta: { isPersisted: true } });

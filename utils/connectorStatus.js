@@ -4,7 +4,7 @@ import { formatAge, formatCount } from './text';
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Counts a started day as a whole one. Truncating to minutes keeps clock jitter from showing 15 of 14. */
-export function getRemainingDayCount(endsAt, nowMs) {
+function getRemainingDayCount(endsAt, nowMs) {
     return Math.max(1, Math.ceil(differenceInMinutes(endsAt, nowMs) / MINUTES_PER_DAY));
 }
 

@@ -4,7 +4,7 @@ const DAY_SEC = 24 * 60 * 60;
 const TRIAL_SEC = 14 * DAY_SEC;
 
 /** Pays on the open Checkout, with the fake Billing in `mode`. */
-export async function buyLicense(page, mode = 'normal') {
+async function buyLicense(page, mode = 'normal') {
     await page.getByText('$29.99').waitFor();
     await page.evaluate((billingMode) => globalThis.fakeBilling.setMode(billingMode), mode);
     await page.getByRole('button', { name: 'Buy license' }).click();

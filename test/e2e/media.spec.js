@@ -82,6 +82,16 @@ test('a stream plays, opens full screen, and disconnects when the panel closes',
     await pollConnectionCount(camera).toBe(0);
 });
 
+test('a stream disconnects when it scrolls out of the editor', async ({ page, camera, createPanel }) => {
+    const panel = await createPanel([{ media: { url: camera.streamUrl } }, { kind: 'clock', x: 0, y: 20 }]);
+    await page.goto(`/panels/${panel.id}/edit`);
+    await pollConnectionCount(camera).toBe(1);
+
+    await page.getByTestId('editor-canvas').evaluate((canvas) => canvas.scroll({ top: 1000 }));
+
+    await pollConnectionCount(camera).toBe(0);
+});
+
 test('a stream that breaks keeps its last frame and is marked offline', async ({
     page,
     camera,

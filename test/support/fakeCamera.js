@@ -2,9 +2,9 @@ import { fetch } from 'expo/fetch';
 import { buildJpeg, buildPart } from './jpegBytes';
 
 export const FRAME_INTERVAL_MS = 100;
-export const STREAM_CONTENT_TYPE = 'multipart/x-mixed-replace; boundary="frame"';
+const STREAM_CONTENT_TYPE = 'multipart/x-mixed-replace; boundary="frame"';
 
-export function buildFrame(frameNumber) {
+function buildFrame(frameNumber) {
     return buildJpeg({ scans: [Buffer.from(`frame ${frameNumber};`)] });
 }
 

@@ -28,7 +28,7 @@ function buildDevice(id, label, roomName, states) {
 
 export const LAMP = buildDevice('lamp', 'Floor lamp', 'Den', [['switch', 'on']]);
 export const LOCK = buildDevice('lock', 'Front door', 'Hall', [['lock', 'locked']]);
-export const SENSOR = buildDevice('sensor', 'Café sensor', 'Hall', [
+const SENSOR = buildDevice('sensor', 'Café sensor', 'Hall', [
     ['temperature', 19.8, 'C'],
     ['battery', 84, '%'],
 ]);

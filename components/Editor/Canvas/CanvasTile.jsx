@@ -10,7 +10,7 @@ import Touchable from '../../Touchable';
 import ScaledTileFace from './ScaledTileFace';
 
 /** `appearance` is `{metrics, palette, fontScale, transitionMs}`. */
-function CanvasTile({ tile, appearance, isSelected, isDragged, onPress, onCommand }) {
+function CanvasTile({ tile, appearance, isSelected, isDragged, isOffScreen, onPress, onCommand }) {
     const { metrics, transitionMs } = appearance;
     const subject = useTileSubject(tile);
     const { label, stateText } = describeTile(tile, subject);
@@ -36,7 +36,13 @@ function CanvasTile({ tile, appearance, isSelected, isDragged, onPress, onComman
                 onPress={() => !isDragged && onPress(tile, isSelected)}
                 style={[styles.touchable, { borderRadius: frame.borderRadius }]}
             >
-                <ScaledTileFace tile={tile} subject={subject} frame={frame} appearance={appearance} />
+                <ScaledTileFace
+                    tile={tile}
+                    subject={subject}
+                    frame={frame}
+                    appearance={appearance}
+                    isOffScreen={isOffScreen}
+                />
             </Touchable>
         </Animated.View>
     );

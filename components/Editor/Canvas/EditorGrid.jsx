@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
+import { useOffScreenMediaIds } from '../../../hooks/editor/useOffScreenMediaIds';
 import { useTileDrag } from '../../../hooks/editor/useTileDrag';
 import { useTouchScrollLock } from '../../../hooks/editor/useTouchScrollLock';
 import { getAreaStyle } from '../../../utils/editor/canvasMetrics';
@@ -28,6 +29,7 @@ export default function EditorGrid({ tiles, rowCount, selectedTileId, appearance
         onDrop: handlers.onDrop,
     });
     useTouchScrollLock(gridRef, drag !== null);
+    const offScreenMediaIds = useOffScreenMediaIds(tiles, metrics, scroll.y);
 
     const previewTiles = drag ? placeTile(tiles, drag.target.id, drag.area, metrics.columnCount) : tiles;
     const movingTile =
@@ -63,6 +65,7 @@ export default function EditorGrid({ tiles, rowCount, selectedTileId, appearance
                             appearance={appearance}
                             isSelected={tile.id === selectedTileId}
                             isDragged={tile === movingTile}
+                            isOffScreen={offScreenMediaIds.includes(tile.id)}
                             onPress={handlers.onPressTile}
                             onCommand={handlers.onCommand}
                         />

@@ -3,7 +3,7 @@ import AppText from '../../AppText';
 import TileFace from '../../Tiles/TileFace';
 
 /** Lays a tile out at its real size and scales it into `frame`, so that it wraps as in Panel View. */
-export default function ScaledTileFace({ tile, subject, frame, appearance }) {
+export default function ScaledTileFace({ tile, subject, frame, appearance, isOffScreen }) {
     const { palette, fontScale } = appearance;
     const { scale } = appearance.metrics;
     if (tile.kind === 'spacer') {
@@ -23,7 +23,14 @@ export default function ScaledTileFace({ tile, subject, frame, appearance }) {
     const size = { width: frame.width / scale, height: frame.height / scale };
     return (
         <View style={[styles.face, size, { transform: [{ scale }] }]}>
-            <TileFace tile={tile} {...subject} {...size} palette={palette} fontScale={fontScale} />
+            <TileFace
+                tile={tile}
+                {...subject}
+                {...size}
+                palette={palette}
+                fontScale={fontScale}
+                isOffScreen={isOffScreen}
+            />
         </View>
     );
 }
