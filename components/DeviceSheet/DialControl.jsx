@@ -22,6 +22,7 @@ export default function DialControl({ tile, values, onCommand }) {
             dial,
             { x: point.x - translationX / radius, y: point.y - translationY / radius },
             point,
+            draggedValues,
         );
     }
 

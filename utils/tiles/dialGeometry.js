@@ -22,9 +22,10 @@ function getArcRatio({ x, y }) {
 
 /**
  * Returns the setpoint that a drag from `origin` to `point` moves, with its new `value`. Points are in
- * dial radii from the center. Returns undefined unless the drag began on the ring.
+ * dial radii from the center. `draggedValues` holds the drag's previous result by attribute. Returns
+ * undefined unless the drag began on the ring.
  */
-export function getDraggedSetpoint({ minimum, maximum, setpoints }, origin, point) {
+export function getDraggedSetpoint({ minimum, maximum, setpoints }, origin, point, draggedValues) {
     const isOnRing =
         Math.abs(Math.hypot(origin.x, origin.y) - 0.92) < 0.25 && Math.abs(getArcRatio(origin) - 0.5) < 0.55;
     if (!isOnRing || setpoints.length === 0) return undefined;
@@ -32,6 +33,11 @@ export function getDraggedSetpoint({ minimum, maximum, setpoints }, origin, poin
     const getValue = (position) => minimum + getArcRatio(position) * (maximum - minimum);
     const getDistance = ({ value }) => Math.abs(value - getValue(origin));
     const [setpoint] = [...setpoints].sort((a, b) => getDistance(a) - getDistance(b));
-    const value = Number((Math.round(getValue(point) / setpoint.step) * setpoint.step).toFixed(2));
+    // Crossing the opening adds a full turn to the angle, which would jump from one end to the other.
+    const valuePerTurn = ((maximum - minimum) * 2 * Math.PI) / SWEEP_RADIANS;
+    const previousValue = draggedValues[setpoint.attribute] ?? getValue(point);
+    const turnCount = Math.round((getValue(point) - previousValue) / valuePerTurn);
+    const exactValue = getValue(point) - turnCount * valuePerTurn;
+    const value = Number((Math.round(exactValue / setpoint.step) * setpoint.step).toFixed(2));
     return { ...setpoint, value: clamp(value, setpoint.minimum, setpoint.maximum) };
 }
