@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/tokens';
-import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { useRefetchWhileFocused } from '../hooks/useRefetchWhileFocused';
 import { useTabPageLayout } from '../hooks/useTabPageLayout';
 import PullToRefresh from './PullToRefresh';
 import QueryPlaceholder from './QueryPlaceholder';
@@ -26,7 +26,7 @@ function renderSectionHeader({ section: { title, trailing } }) {
 export default function CardGridPage({ query, header, sections, getGridLayout, renderCard, emptyState }) {
     const { hasSidebar, contentWidth, contentStyle } = useTabPageLayout();
     const { columnCount, cardHeight } = getGridLayout(contentWidth);
-    useRefetchOnFocus(query);
+    useRefetchWhileFocused(query);
 
     const rowSections = sections
         .filter(({ items }) => items.length > 0)

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useLocations } from '../../hooks/useLocations';
+import { useRefetchWhileFocused } from '../../hooks/useRefetchWhileFocused';
 import { useServerTime } from '../../hooks/useServerTime';
 import { getLocationCaption } from '../../utils/connectorStatus';
 import DetailScreen from '../DetailScreen';
@@ -13,6 +14,7 @@ import LocationSheets from './LocationSheets';
 export default function LocationScreen() {
     const { id } = useLocalSearchParams();
     const locationsQuery = useLocations();
+    useRefetchWhileFocused(locationsQuery);
     const nowMs = useServerTime();
     const [sheet, setSheet] = useState(null);
     const location = locationsQuery.data?.find((candidate) => candidate.id === id);

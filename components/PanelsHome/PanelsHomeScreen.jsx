@@ -5,6 +5,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useLocations } from '../../hooks/useLocations';
 import { usePanels } from '../../hooks/usePanels';
+import { useRefetchWhileFocused } from '../../hooks/useRefetchWhileFocused';
 import { getGreeting, getPanelCaption, groupPanels } from '../../utils/panelList';
 import Button from '../Button';
 import CardGridPage from '../CardGridPage';
@@ -25,7 +26,9 @@ function openNewPanel() {
 export default function PanelsHomeScreen() {
     const panelsQuery = usePanels();
     const { data: panels = [] } = panelsQuery;
-    const { data: locations = [] } = useLocations();
+    const locationsQuery = useLocations();
+    useRefetchWhileFocused(locationsQuery);
+    const locations = locationsQuery.data ?? [];
     const { hasSidebar } = useFormFactor();
     const hour = new Date(useCurrentMinute()).getHours();
     const [sheet, setSheet] = useState(null);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { usePanels } from '../../hooks/usePanels';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchWhileFocused } from '../../hooks/useRefetchWhileFocused';
 import { useThemes } from '../../hooks/useThemes';
 import { getThemeCaption } from '../../utils/themeUsage';
 import Button from '../Button';
@@ -18,7 +18,7 @@ export default function ThemesScreen() {
     const { data: themes = [] } = themesQuery;
     const { data: panels = [] } = panelsQuery;
     const [menuTheme, setMenuTheme] = useState(null);
-    useRefetchOnFocus(panelsQuery);
+    useRefetchWhileFocused(panelsQuery);
 
     const sections = [
         { key: 'own', title: 'Your themes', items: themes.filter(({ isBuiltIn }) => !isBuiltIn) },

@@ -4,7 +4,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 const LABELS_BY_STATE = { expired: 'License needed', unauthorized: 'Connection lost' };
 
-test.each(['/locations', '/panels'])('%s shows a new connector state within a minute', async (url) => {
+test.each(['/locations', '/panels'])('%s shows a new connector state within 10 seconds', async (url) => {
     const location = buildLocation({ connectorState: 'trial' });
     await renderApp(url, {
         routes: { 'GET /locations': { items: [location] }, 'GET /panels': { items: [buildPanelSummary()] } },
@@ -13,7 +13,7 @@ test.each(['/locations', '/panels'])('%s shows a new connector state within a mi
 
     for (const [connectorState, expectedLabel] of Object.entries(LABELS_BY_STATE)) {
         location.connectorState = connectorState;
-        await advanceTime(60_000);
+        await advanceTime(10_000);
         expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
     }
 });
