@@ -11,7 +11,7 @@ import unicodeRanges from '@fontsource/bricolage-grotesque/unicode.json';
 import { useEffect } from 'react';
 import { FONTS } from '../constants/tokens';
 
-// The browser downloads only the subsets whose characters are on the screen.
+// Latin loads at once. The browser downloads another subset when its characters are on the screen.
 const SUBSET_URLS_BY_FAMILY = {
     [FONTS.regular]: { vietnamese: vietnamese400, 'latin-ext': latinExtended400, latin: latin400 },
     [FONTS.semiBold]: { vietnamese: vietnamese600, 'latin-ext': latinExtended600, latin: latin600 },
@@ -25,6 +25,8 @@ function registerFontFaces() {
             document.fonts.add(new FontFace(family, `url("${url}")`, descriptors));
         }
     }
+    // After a failed download, text keeps the fallback font.
+    Promise.allSettled(Object.values(FONTS).map((family) => document.fonts.load(`1em ${family}`)));
 }
 
 /** Registers the fonts. Text can render at once, because a browser redraws it when its font arrives. */

@@ -50,11 +50,11 @@ export default function PanelGrid({ palette }) {
     // A grid that shrinks under the scroll offset, as in a rotation, may send no scroll event.
     const visibleOffset = Math.max(0, Math.min(scrollOffset, gridSize.height - availableHeight));
     const topRowIndex = Math.floor(visibleOffset / rowHeight);
-    const screenRowCount = Math.ceil(height / rowHeight);
-    // The first paint mounts as little as it can. Scrolling keeps a screen of rows ready on each side.
-    const overscanRowCount = topRowIndex === 0 ? 0 : screenRowCount;
+    const bottomRowIndex = Math.floor((visibleOffset + SCROLL_STEP_PX + height - gridTop) / rowHeight);
+    // The first paint mounts only the visible rows. Scrolling keeps a screen of rows ready on each side.
+    const overscanRowCount = topRowIndex === 0 ? 0 : Math.ceil(height / rowHeight);
     const isNearScreen = ({ y, h }, rowMargin) =>
-        y + h > topRowIndex - rowMargin && y <= topRowIndex + screenRowCount + rowMargin;
+        y + h > topRowIndex - rowMargin && y <= bottomRowIndex + rowMargin;
     const mountedTiles = arrangedTiles.filter((tile) => isNearScreen(tile, overscanRowCount));
 
     function handleLayout({ nativeEvent: { layout } }) {
