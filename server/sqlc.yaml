@@ -43,5 +43,5 @@ sql:
           - { column: media_sources.fit, go_type: tilelight/server/api.MediaFit }
           - { column: media_sources.visibility, go_type: tilelight/server/api.MediaVisibility }
           - { column: panel_grants.role, go_type: tilelight/server/api.Role }
-          # pgx validates a json.RawMessage as it scans, and this column is decoded right afterwards.
-          - { column: devices.profile, go_type: { type: byte, slice: true } }
+          # The JSON text is the key of the profile cache.
+          - { column: devices.profile, go_type: string }

@@ -65,9 +65,9 @@ CREATE TABLE tiles (
     pin_locked_until timestamptz,
     -- A removed tile is kept for a day, so that restoring it also restores its PIN.
     removed_at timestamptz,
-    -- Deferred, so that one transaction can swap two tiles.
+    -- Deferred, so that one transaction can swap two tiles. A box includes its edges, hence the - 1.
     CONSTRAINT tiles_no_overlap EXCLUDE USING gist (
-        panel_id WITH =, int4range(x, x + w) WITH &&, int4range(y, y + h) WITH &&
+        panel_id WITH =, box(point(x, y), point(x + w - 1, y + h - 1)) WITH &&
     ) WHERE (removed_at IS NULL) DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX tiles_panel_id_idx ON tiles (panel_id, removed_at, y);

@@ -38,6 +38,17 @@ func TestTileCannotOverlapOrLeaveTheGrid(t *testing.T) {
 	f.patchTile(tile, testserver.Object{"w": 3}).RequireError(api.ErrorCodeTileOutOfBounds)
 }
 
+func TestDatabaseRejectsTilesThatShareOneCell(t *testing.T) {
+	t.Parallel()
+	f := newPanelFixture(t)
+	f.addSpacer(0, 0, 2, 2)
+	adjacentTile := f.addSpacer(2, 1, 1, 1)
+
+	_, err := f.server.DB.Pool.Exec(t.Context(), "UPDATE tiles SET x = 1 WHERE id = $1", adjacentTile.ID)
+
+	assert.ErrorContains(t, err, "tiles_no_overlap")
+}
+
 func TestInvalidTileNamesTheField(t *testing.T) {
 	t.Parallel()
 	f := newPanelFixture(t)

@@ -69,7 +69,7 @@ func (i Inventory) storeDevice(
 		Category:      device.Category,
 		Capabilities:  description.Capabilities,
 		Supported:     description.IsSupported,
-		Profile:       encodedProfile,
+		Profile:       string(encodedProfile),
 		AttributeKeys: encodedKeys,
 		Now:           i.ReadAt,
 	}

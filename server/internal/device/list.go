@@ -3,9 +3,9 @@ package device
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
-	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"tilelight/server/api"
@@ -20,6 +20,7 @@ var healthKey = capability.HealthOption().Anchor()
 // Record is a device as its owner sees it, without TileOptions, and its profile.
 type Record struct {
 	api.Device
+	// Profile is shared between requests and must not be modified.
 	Profile capability.Profile
 }
 
@@ -77,15 +78,6 @@ func ListByID(ctx context.Context, queries *database.Queries, deviceIDs []uuid.U
 	return records, nil
 }
 
-// decodeProfile runs for every device of a snapshot, and encoding/json takes twice as long.
-func decodeProfile(device database.Device) (capability.Profile, error) {
-	var profile capability.Profile
-	if err := json.Unmarshal(device.Profile, &profile); err != nil {
-		return profile, fmt.Errorf("decode profile of device %s: %w", device.ID, err)
-	}
-	return profile, nil
-}
-
 func toAPIDevice(row database.Device, profile capability.Profile, status api.DeviceStateEvent) api.Device {
 	device := api.Device{
 		ID:           row.ID,
@@ -94,7 +86,7 @@ func toAPIDevice(row database.Device, profile capability.Profile, status api.Dev
 		Label:        row.Label,
 		RoomName:     row.RoomName,
 		Category:     row.Category,
-		Components:   profile.Components,
+		Components:   slices.Clone(profile.Components),
 		Capabilities: row.Capabilities,
 		Supported:    row.Supported,
 		Health:       api.DeviceHealthUnknown,
