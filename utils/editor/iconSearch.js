@@ -20,6 +20,7 @@ export function createIconEntries(iconIndex) {
     ]);
     return rows.map(([iconId, aliases, tags]) => ({
         iconId,
+        delimitedId: `-${iconId}-`,
         names: [iconId, ...aliases].join(' '),
         keywords: [iconId, ...aliases, ...tags].join(' ').toLowerCase(),
     }));
@@ -30,12 +31,13 @@ export function searchIcons(entries, query, suggestedIconIds) {
     const words = normalizeSearchText(query);
     if (!words) return uniq([...suggestedIconIds, ...entries.map((entry) => entry.iconId)]);
 
-    const queryId = words.replaceAll(' ', '-');
+    const prefix = `-${words.replaceAll(' ', '-')}`;
+    const phrase = `${prefix}-`;
     const rankPredicates = [
         ({ iconId }) => suggestedIconIds.includes(iconId),
-        ({ iconId }) => `${iconId}-`.startsWith(`${queryId}-`),
-        ({ iconId }) => `-${iconId}-`.includes(`-${queryId}-`),
-        ({ iconId }) => `-${iconId}`.includes(`-${queryId}`),
+        ({ delimitedId }) => delimitedId.startsWith(phrase),
+        ({ delimitedId }) => delimitedId.includes(phrase),
+        ({ delimitedId }) => delimitedId.includes(prefix),
         ({ names }) => hasEveryWord(names, words),
         () => true,
     ];

@@ -7,10 +7,16 @@ import { isAreaFree } from '../../../utils/gridPacking';
 // A sparse grid can have 12,000 free cells.
 const MAX_DRAWN_CELL_COUNT = 360;
 
+function listFreeCells(tiles, y, columnCount) {
+    const rowTiles = tiles.filter((tile) => tile.y <= y && y < tile.y + tile.h);
+    return range(columnCount)
+        .map((x) => ({ x, y, w: 1, h: 1 }))
+        .filter((cell) => isAreaFree(rowTiles, cell));
+}
+
 function FreeCells({ tiles, metrics, color, onPress }) {
     return range(metrics.rowCount)
-        .flatMap((y) => range(metrics.columnCount).map((x) => ({ x, y, w: 1, h: 1 })))
-        .filter((cell) => isAreaFree(tiles, cell))
+        .flatMap((y) => listFreeCells(tiles, y, metrics.columnCount))
         .slice(0, MAX_DRAWN_CELL_COUNT)
         .map((cell) => (
             <Pressable
