@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/tokens';
@@ -33,6 +33,9 @@ export default function PanelEditor({ onDone }) {
     const editor = usePanelEditor();
     const interaction = useEditorInteraction(editor, isCompact);
     const { selectedTile, isListView, handlers } = interaction;
+    // An open sheet keeps its docking on rotation, because a remount would lose its typed text.
+    const [isDocked, setIsDocked] = useState(isWide);
+    if (!interaction.sheet && isDocked !== isWide) setIsDocked(isWide);
 
     const savedTheme = usePanelStore((state) => state.theme);
     const theme = useThemes().data?.find(({ id }) => id === editor.draft.panel.themeId) ?? savedTheme;
@@ -40,7 +43,7 @@ export default function PanelEditor({ onDone }) {
 
     const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
     const toolbarClearance = isCompact ? TOOLBAR_HEIGHT_PX + SPACING.gap : 0;
-    const isUnderSheet = !isWide && interaction.sheet?.name === 'tile';
+    const isUnderSheet = !isDocked && interaction.sheet?.name === 'tile';
     const TileView = isListView ? TileList : EditorCanvas;
 
     return (
@@ -49,7 +52,7 @@ export default function PanelEditor({ onDone }) {
             <Screen
                 backgroundColor={palette.background}
                 glowColor={palette.glow}
-                style={isWide && interaction.sheet && styles.screenBesideDock}
+                style={isDocked && interaction.sheet && (isWide ? styles.screenBesideDock : styles.hidden)}
             >
                 <StatusBar style={palette.isDark ? 'light' : 'dark'} />
                 <EditorHeader
@@ -87,7 +90,7 @@ export default function PanelEditor({ onDone }) {
                     />
                 )}
             </Screen>
-            <EditorSheets editor={editor} interaction={interaction} theme={theme} isDocked={isWide} />
+            <EditorSheets editor={editor} interaction={interaction} theme={theme} isDocked={isDocked} />
         </>
     );
 }
@@ -95,5 +98,6 @@ export default function PanelEditor({ onDone }) {
 const styles = StyleSheet.create({
     // The dock takes the right safe area inset.
     screenBesideDock: { paddingRight: 0 },
+    hidden: { display: 'none' },
     banner: { marginHorizontal: SPACING.gutter, marginBottom: 4 },
 });

@@ -35,6 +35,16 @@ function pollConnectionCount(camera) {
     return expect.poll(async () => (await camera.getCounters()).openConnectionCount);
 }
 
+test('rotating the phone keeps the typed address', async ({ page, openMediaForm }) => {
+    await openMediaForm();
+    await page.getByLabel('Address (URL)').fill('unfinished address');
+
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.getByLabel('Label', { exact: true }).click();
+
+    await expect(page.getByLabel('Address (URL)')).toHaveValue('unfinished address');
+});
+
 test('a .bmp URL shows "Unsupported format" and saves nothing', async ({ page, user, openMediaForm }) => {
     const panel = await openMediaForm();
     const requestUrls = [];
