@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, FONTS, MAX_WIDTHS_PX, RADII } from '../../constants/tokens';
@@ -22,7 +23,7 @@ const STEPS = [
 ];
 
 function PairingCard({ qrSizePx, style }) {
-    const pairingQuery = usePairing();
+    const { pairingQuery, isServerUnreachable } = usePairing();
     const { data: pairing, error } = pairingQuery;
     return (
         <Card style={[styles.card, style]}>
@@ -33,7 +34,11 @@ function PairingCard({ qrSizePx, style }) {
                         {formatPairingCode(pairing.code)}
                     </AppText>
                     <View>
-                        <StatusChip tone="accent" icon={Hourglass} label="Waiting for your phone" />
+                        {isServerUnreachable ? (
+                            <StatusChip tone="error" icon={CloudOff} label="Can't reach server" />
+                        ) : (
+                            <StatusChip tone="accent" icon={Hourglass} label="Waiting for your phone" />
+                        )}
                     </View>
                 </View>
             ) : (

@@ -4,6 +4,7 @@ import { claimPairing, createPairing } from '../../services/api/pairings';
 import { getDeviceName } from '../../services/deviceName';
 import { startKiosk } from '../../stores/kioskStore';
 import { startSession } from '../../stores/session';
+import { isTransientError } from '../../utils/errors';
 
 const POLL_INTERVAL_MS = 2_000;
 
@@ -13,7 +14,7 @@ async function startPairedSession({ credentials, startPanelId }) {
     await startSession(credentials);
 }
 
-/** Returns the query of a pairing code. Renews the code when it expires, and signs in when it is confirmed. */
+/** Requests a pairing code, renews it when it expires, and signs in when it is confirmed. */
 export function usePairing() {
     const pairingQuery = useQuery({
         queryKey: ['pairing'],
@@ -38,5 +39,5 @@ export function usePairing() {
         if (claim?.credentials) startPairedSession(claim);
     }, [claim]);
 
-    return pairingQuery;
+    return { pairingQuery, isServerUnreachable: claimError !== null && isTransientError(claimError) };
 }

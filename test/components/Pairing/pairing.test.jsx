@@ -65,6 +65,13 @@ test('a newly paired device opens after a boot', async () => {
     expect(kioskAdmin.launchesOnBoot).toBe(true);
 });
 
+test('a server outage during pairing is reported', async () => {
+    const api = await renderWallDisplay();
+    api.setRoutes({ [CLAIM_ROUTE]: () => createErrorResponse(503, 'unavailable') });
+    await advanceTime(5_000);
+    expect(await screen.findByText("Can't reach server")).toBeOnTheScreen();
+});
+
 test('an expired code is replaced', async () => {
     const api = await renderWallDisplay();
     api.setRoutes({
