@@ -14,9 +14,9 @@ import (
 const (
 	blankColumnCount = 6
 	blankTileSizePx  = 160
-	// With defaultTileSizePx a phone shows three columns. A panel of few rows takes the largest size at
+	// With defaultTileSizePx a 360 px phone shows three columns. A panel of few rows takes the largest size at
 	// which a phone still shows two, so that it covers more of a landscape screen.
-	defaultTileSizePx = 150
+	defaultTileSizePx = 144
 	largeTileSizePx   = 220
 	maxLargeRowCount  = 3
 )
