@@ -34,6 +34,7 @@ export default function PanelGrid({ palette }) {
     const isReadOnly = usePanelStore(isPanelReadOnly);
     const [gridTop, setGridTop] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
     const [scrollOffset, setScrollOffset] = useState(0);
+    const [hasScrolled, setHasScrolled] = useState(false);
 
     const availableWidth = width - insets.left - insets.right - 2 * SPACING.gutter;
     const widthMetrics = useMemo(() => getGridMetrics(panel, availableWidth), [panel, availableWidth]);
@@ -52,7 +53,7 @@ export default function PanelGrid({ palette }) {
     const topRowIndex = Math.floor(visibleOffset / rowHeight);
     const bottomRowIndex = Math.floor((visibleOffset + SCROLL_STEP_PX + height - gridTop) / rowHeight);
     // The first paint mounts only the visible rows. Scrolling keeps a screen of rows ready on each side.
-    const overscanRowCount = topRowIndex === 0 ? 0 : Math.ceil(height / rowHeight);
+    const overscanRowCount = hasScrolled ? Math.ceil(height / rowHeight) : 0;
     const isNearScreen = ({ y, h }, rowMargin) =>
         y + h > topRowIndex - rowMargin && y <= bottomRowIndex + rowMargin;
     const mountedTiles = arrangedTiles.filter((tile) => isNearScreen(tile, overscanRowCount));
@@ -63,6 +64,7 @@ export default function PanelGrid({ palette }) {
     }
 
     function handleScroll({ nativeEvent }) {
+        setHasScrolled(true);
         setScrollOffset(Math.floor(nativeEvent.contentOffset.y / SCROLL_STEP_PX) * SCROLL_STEP_PX);
     }
 

@@ -58,7 +58,7 @@ describe('render counts', () => {
 
     test('only the rows near the screen are mounted', async () => {
         await renderPanel(buildSensors(60));
-        expect(screen.getAllByText(/^Sensor/)).toHaveLength(27);
+        expect(screen.getAllByText(/^Sensor/)).toHaveLength(21);
 
         fireEvent.scroll(screen.getByTestId('panelGrid'), { nativeEvent: { contentOffset: { y: 1700 } } });
         expect(screen.getByText('Sensor 59')).toBeOnTheScreen();
