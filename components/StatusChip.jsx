@@ -8,12 +8,13 @@ export default function StatusChip({
     color = TONE_COLORS[tone],
     icon: Icon,
     label,
+    numberOfLines,
     style,
 }) {
     return (
         <View style={[styles.chip, getTintStyle(color), style]}>
             {Icon && <Icon size={14} color={color} />}
-            <AppText variant="captionStrong" color={color} style={styles.label}>
+            <AppText variant="captionStrong" color={color} numberOfLines={numberOfLines} style={styles.label}>
                 {label}
             </AppText>
         </View>

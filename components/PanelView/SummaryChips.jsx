@@ -19,6 +19,7 @@ export default function SummaryChips({ palette }) {
                     icon={TriangleAlert}
                     label={joinStateText(firstAlertText, alertCount > 1 && `${alertCount - 1} more`)}
                     color={getStatusColor(palette, 'alert')}
+                    numberOfLines={1}
                     style={styles.alertChip}
                 />
             )}
@@ -34,6 +35,6 @@ export default function SummaryChips({ palette }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, maxWidth: '55%' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, maxWidth: '45%' },
     alertChip: { flexShrink: 1 },
 });
