@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { createFakesClient } from './fakes';
 import { createJsonClient } from './http';
+
+export function createEmailAddress() {
+    return `user-${randomUUID().slice(0, 8)}@example.test`;
+}
 
 export function createApiClient(urls, token) {
     return createJsonClient(`${urls.api}/api/v1`, token && { Authorization: `Bearer ${token}` });

@@ -1,7 +1,7 @@
 /* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from its first parameter. */
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
-import { signInUser } from '../../../dev/client/accounts';
+import { createEmailAddress, signInUser } from '../../../dev/client/accounts';
 import { createFakesClient } from '../../../dev/client/fakes';
 import { linkLocation } from '../../../dev/client/locations';
 import { createPanel } from '../../../dev/client/panels';
@@ -10,14 +10,10 @@ import { collectPageErrors } from './pageErrors';
 import { createStorageState } from './session';
 import { settings } from './settings';
 
-export { expect };
+export { createEmailAddress, expect };
 export const { urls } = settings;
 
 const fakes = createFakesClient(urls.fakes);
-
-export function createEmailAddress() {
-    return `user-${randomUUID().slice(0, 8)}@example.test`;
-}
 
 export function createUser(email = createEmailAddress()) {
     return signInUser(urls, { email });
