@@ -1,13 +1,15 @@
+import uniqBy from 'lodash/uniqBy';
 import { describeTile } from './describeTile';
 
 const cachedEntriesByTile = new WeakMap();
 
 /** The summary is recomputed on every event, so only tiles whose device changed are described again. */
-function getDescription(tile, device) {
+function getEntry(tile, device) {
     if (cachedEntriesByTile.get(tile)?.device !== device) {
-        cachedEntriesByTile.set(tile, { device, description: describeTile(tile, { device }) });
+        const attributeKey = `${tile.deviceId} ${tile.component} ${tile.attribute}`;
+        cachedEntriesByTile.set(tile, { device, attributeKey, description: describeTile(tile, { device }) });
     }
-    return cachedEntriesByTile.get(tile).description;
+    return cachedEntriesByTile.get(tile);
 }
 
 function formatAlert({ label, text }) {
@@ -18,17 +20,16 @@ function formatAlert({ label, text }) {
 export function summarizePanel({ tiles, devicesById }) {
     const entries = tiles
         .filter((tile) => devicesById[tile.deviceId])
-        .map((tile) => [
-            `${tile.deviceId} ${tile.component} ${tile.attribute}`,
-            getDescription(tile, devicesById[tile.deviceId]),
-        ]);
-    const descriptions = [...new Map(entries).values()];
-    const alerts = ['alarm', 'alert'].flatMap((tone) =>
-        descriptions.filter((description) => description.tone === tone),
-    );
+        .map((tile) => getEntry(tile, devicesById[tile.deviceId]));
+    const selectEntries = (isMatch) =>
+        uniqBy(
+            entries.filter(({ description }) => isMatch(description)),
+            'attributeKey',
+        );
+    const alerts = ['alarm', 'alert'].flatMap((alertTone) => selectEntries(({ tone }) => tone === alertTone));
     return {
-        firstAlertText: alerts[0] && formatAlert(alerts[0]),
+        firstAlertText: alerts[0] && formatAlert(alerts[0].description),
         alertCount: alerts.length,
-        lightOnCount: descriptions.filter(({ isLight, isOn }) => isLight && isOn).length,
+        lightOnCount: selectEntries(({ isLight, isOn }) => isLight && isOn).length,
     };
 }
