@@ -32,7 +32,7 @@ var loadServerConfig = sync.OnceValues(func() (pgtestdb.Config, error) {
 		Database:   server.Database,
 		// The host is an option because it can be a socket directory.
 		Options: url.Values{"host": {server.Host}}.Encode(),
-		// Reusing the connecting role means that it needs CREATEDB only, not CREATEROLE.
+		// By default, pgtestdb would create a login role with a well-known password.
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: password},
 		ForceTerminateConnections: true,
 	}, nil
